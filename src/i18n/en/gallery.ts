@@ -1,0 +1,4 @@
+export const gallery = {
+  next: 'Next',
+  previous: 'Previous',
+} as const;

@@ -1,0 +1,3 @@
+import { gallery } from './gallery';
+
+export const en = { gallery } as const;

@@ -1,0 +1,4 @@
+import { uuid } from 'expo';
+import type { RandomUuid } from './types';
+
+export const randomUuid: RandomUuid = () => uuid.v4();

@@ -1,0 +1,24 @@
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+  /* An edge swipe would otherwise go Back, and a pull would reload. */
+  overscroll-behavior: none;
+}
+
+html {
+  /* Black until the stored state has chosen a screen. */
+  background: #000;
+  -webkit-tap-highlight-color: transparent;
+}
+
+#root {
+  display: flex;
+}
+
+/* The app switcher's snapshot shows nothing. */
+html.covered body {
+  opacity: 0;
+}
