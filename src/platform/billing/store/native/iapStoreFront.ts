@@ -1,0 +1,117 @@
+import { Platform } from 'react-native';
+import {
+  ErrorCode,
+  fetchProducts,
+  finishTransaction,
+  initConnection,
+  purchaseErrorListener,
+  purchaseUpdatedListener,
+  requestPurchase,
+  restorePurchases,
+  type Purchase,
+} from 'react-native-iap';
+import type { ProductId } from '../../../../../contract/catalogue';
+import { storeProductId } from '../../../../../contract/stores';
+import type { Checkout, StoreFront, StorePurchase } from '../storeFront';
+import { appStoreRules } from './appStoreRules';
+import { playRules } from './playRules';
+import type { Listing, Order, StoreProduct } from './storeRules';
+
+/** How long the outcome's event may trail a payment sheet that has closed. */
+const EVENT_WAIT_MS = 5_000;
+
+/** Ask to Buy and slow payments are reported as errors. Any code not listed is a refusal. */
+const checkoutsByError: Partial<Record<ErrorCode, Checkout>> = {
+  [ErrorCode.UserCancelled]: 'cancelled',
+  [ErrorCode.DeferredPayment]: 'pending',
+  [ErrorCode.Pending]: 'pending',
+  [ErrorCode.AlreadyOwned]: 'alreadyOwned',
+};
+
+export function createIapStoreFront(): StoreFront {
+  const rules = Platform.OS === 'ios' ? appStoreRules : playRules;
+
+  /** Does nothing while connected, and reconnects after Play has dropped the link. */
+  async function connect() {
+    if (!(await initConnection())) throw new Error('The store is not available on this device.');
+  }
+
+  async function findProducts(productIds: ProductId[]) {
+    await connect();
+    const skuOf = (productId: ProductId) => storeProductId(rules.store, productId);
+    const found: StoreProduct[] =
+      (await fetchProducts({ skus: productIds.map(skuOf), type: 'all' })) ?? [];
+    return productIds.flatMap((productId) => {
+      const product = found.find(({ id }) => id === skuOf(productId));
+      return product ? [{ productId, product }] : [];
+    });
+  }
+
+  function toStorePurchase({ purchase, isFinished }: Listing): StorePurchase {
+    const token = purchase.purchaseToken ?? '';
+    return {
+      // A Play order id changes at each renewal, while the token names the purchase throughout.
+      transactionId: rules.store === 'apple' ? purchase.id : token,
+      proof: rules.proofOf(purchase, token),
+      isAwaitingPayment: purchase.purchaseState === 'pending',
+      isFinished,
+      finish: () => finishTransaction({ purchase, isConsumable: false }),
+    };
+  }
+
+  /** The outcome comes as an event, never as the value of `requestPurchase`. */
+  function checkOut(order: Order): Promise<Checkout> {
+    const listeners: { remove(): void }[] = [];
+    return new Promise<Checkout>((resolve, reject) => {
+      const onPurchase = (purchase: Purchase) => {
+        if (order.isFulfilledBy(purchase))
+          resolve(toStorePurchase({ purchase, isFinished: false }));
+      };
+      listeners.push(
+        // A downgrade repeats a transaction, which the library would otherwise hold back.
+        purchaseUpdatedListener(onPurchase, { dedupeTransactionIOS: false }),
+        purchaseErrorListener(({ code }) => resolve(checkoutsByError[code] ?? 'refused')),
+      );
+      requestPurchase(order.request).then(() => {
+        if (rules.doesRequestAwaitSheet) setTimeout(() => resolve('pending'), EVENT_WAIT_MS);
+      }, reject);
+    }).finally(() => listeners.forEach((listener) => listener.remove()));
+  }
+
+  return {
+    store: rules.store,
+    managementUrl: rules.managementUrl,
+
+    async getOfferings(productIds) {
+      const found = await findProducts(productIds);
+      if (found.length === 0) throw new Error('The store lists none of the products.');
+      return Promise.all(
+        found.map(async ({ productId, product }) => ({
+          productId,
+          ...(await rules.termsOf(product)),
+        })),
+      );
+    },
+
+    async buy(productId, appUserId) {
+      const [found] = await findProducts([productId]);
+      return found ? checkOut(await rules.orderOf(productId, found.product, appUserId)) : 'refused';
+    },
+
+    async listPurchases() {
+      await connect();
+      return (await rules.listPurchases()).map(toStorePurchase);
+    },
+
+    async refreshPurchases() {
+      await connect();
+      await restorePurchases();
+    },
+
+    onPurchase(listener) {
+      purchaseUpdatedListener(listener);
+      // The library keeps errors that nobody heard, and would hand them to the next checkout.
+      purchaseErrorListener(() => undefined);
+    },
+  };
+}
