@@ -31,3 +31,17 @@ export interface FileFacts {
 }
 
 export type Probe = { facts: FileFacts; problem: null } | { facts: null; problem: ItemProblem };
+
+/** Overwrites as many bytes as it holds. Patches may share one buffer, so never change `bytes`. */
+export interface Patch {
+  offset: number;
+  bytes: Uint8Array;
+}
+
+/** The colour space of a HEIF file's primary image. With neither field set it is sRGB. */
+export interface HeifColour {
+  iccProfile: Uint8Array | null;
+  /** An ITU-T H.273 code: 1 is sRGB's, 9 is BT.2020's and 12 is Display P3's. */
+  primaries: number | null;
+  isDisplayP3: boolean;
+}
