@@ -1,5 +1,10 @@
 import * as z from 'zod/mini';
-import { productIdSchema, type EntitlementId } from '../../contract/catalogue';
+import {
+  productIdSchema,
+  products,
+  type EntitlementId,
+  type ProductId,
+} from '../../contract/catalogue';
 import {
   rememberedPurchasesSchema,
   type ActiveEntitlement,
@@ -99,4 +104,11 @@ export function applyAnswer(
     },
     isWipeDue: isWipeConfirmed || (cached.isWipeDue && !active.plus),
   };
+}
+
+/** Nothing that the owned product already covers is offered, so nobody pays twice by accident. */
+export function isWorthBuying(productId: ProductId, ownedId: ProductId | null): boolean {
+  if (ownedId === null) return true;
+  const isOtherPlus = productId !== ownedId && products[productId].entitlement === 'plus';
+  return isOtherPlus && products[ownedId].period !== 'lifetime';
 }

@@ -1,11 +1,6 @@
 import * as z from 'zod/mini';
+import type { Stored } from '../../domain/schemas';
 import { keyValueStore } from './store';
-
-export type Stored<T> =
-  | { status: 'present'; value: T }
-  | { status: 'absent' }
-  /** Damaged, or written by a newer release. */
-  | { status: 'unreadable' };
 
 export interface StoredRecord<T> {
   readonly key: string;
@@ -21,22 +16,32 @@ interface RecordFormat<T> {
   schema: z.ZodMiniType<T>;
 }
 
+const ABSENT = { status: 'absent' } as const;
+const UNREADABLE = { status: 'unreadable' } as const;
 const envelopeSchema = z.object({ version: z.number(), value: z.unknown() });
 
-/** A value stored as `{"version": n, "value": …}` and checked against its schema on every read. */
+/** A value stored as `{"version": n, "value": …}` and checked against its schema when read. */
 export function defineRecord<T>({ key, version, schema }: RecordFormat<T>): StoredRecord<T> {
+  let last: { text: string; stored: Stored<T> } | undefined;
+
+  function parse(text: string): Stored<T> {
+    try {
+      const envelope = envelopeSchema.parse(JSON.parse(text));
+      if (envelope.version !== version) return UNREADABLE;
+      return { status: 'present', value: schema.parse(envelope.value) };
+    } catch {
+      return UNREADABLE;
+    }
+  }
+
   return {
     key,
     read() {
-      try {
-        const text = keyValueStore.mmkv.getString(key);
-        if (text === undefined) return { status: 'absent' };
-        const envelope = envelopeSchema.parse(JSON.parse(text));
-        if (envelope.version !== version) return { status: 'unreadable' };
-        return { status: 'present', value: schema.parse(envelope.value) };
-      } catch {
-        return { status: 'unreadable' };
-      }
+      const text = keyValueStore.mmkv.getString(key);
+      if (text === undefined) return ABSENT;
+      // Unchanged text gives the same object, so reading again renders nothing.
+      if (last?.text !== text) last = { text, stored: parse(text) };
+      return last.stored;
     },
     write(value) {
       keyValueStore.mmkv.set(key, JSON.stringify({ version, value }));
