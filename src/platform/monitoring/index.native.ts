@@ -1,0 +1,20 @@
+import * as Sentry from '@sentry/react-native';
+import { privateOptions } from './scrub';
+import type { Monitoring } from './types';
+
+export const monitoring: Monitoring = {
+  start(dsn) {
+    if (!dsn) return;
+    Sentry.init({
+      dsn,
+      ...privateOptions,
+      // Native crash reports never pass through `beforeSend`.
+      enableNative: false,
+      enableAutoSessionTracking: false,
+      enableAutoPerformanceTracing: false,
+    });
+  },
+  report(error) {
+    if (Sentry.getClient()) Sentry.captureException(error);
+  },
+};

@@ -1,0 +1,18 @@
+import * as burnt from 'burnt';
+import { Platform } from 'react-native';
+
+/** iOS gives each part one short line. */
+export interface Toast {
+  title: string;
+  message?: string;
+}
+
+export function toast({ title, message }: Toast): void {
+  // Android's toast shows the title alone.
+  const isJoined = Platform.OS === 'android' && message;
+  burnt.toast({
+    ...(isJoined ? { title: `${title}\n${message}` } : { title, message }),
+    preset: 'none',
+    duration: 4,
+  });
+}
