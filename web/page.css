@@ -22,3 +22,8 @@ html {
 html.covered body {
   opacity: 0;
 }
+
+/* As on a phone, a toast never takes a tap meant for what lies under it. */
+[data-sonner-toaster] {
+  pointer-events: none;
+}

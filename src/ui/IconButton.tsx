@@ -1,20 +1,14 @@
 import { StyleSheet } from 'react-native';
 import { Icon, type Glyph } from './Icon';
-import { MIN_TARGET, radius, useColors, type Colors } from './theme';
+import { MIN_TARGET, radius, useColors } from './theme';
+import { tones, type Tone } from './tones';
 import { Touchable, type TouchableProps } from './Touchable';
 
 interface Props extends Omit<TouchableProps, 'children'> {
   glyph: Glyph;
   label: string;
-  /** `overlay` floats over a photo. */
-  tone?: keyof typeof tones;
+  tone?: Tone;
 }
-
-const tones = {
-  plain: { fill: null, ink: 'accentText' },
-  overlay: { fill: 'overlay', ink: 'onOverlay' },
-  accent: { fill: 'accent', ink: 'onAccent' },
-} satisfies Record<string, { fill: keyof Colors | null; ink: keyof Colors }>;
 
 export function IconButton({ glyph, label, tone = 'plain', style, ...props }: Props) {
   const colors = useColors();

@@ -4,6 +4,7 @@ import { useColorScheme } from 'react-native';
 const light = {
   background: '#F2F2F7',
   surface: '#FFFFFF',
+  raised: '#F2F2F7',
   fill: '#E4E4EA',
   separator: '#D5D5DB',
   switchTrack: '#8A8A91',
@@ -14,6 +15,7 @@ const light = {
   accentTint: '#E1ECFC',
   onAccent: '#FFFFFF',
   danger: '#C8221A',
+  dangerFill: '#C8221A',
   scrim: 'rgba(0, 0, 0, 0.5)',
   /** Behind controls that float over a photo. */
   overlay: 'rgba(36, 36, 38, 0.82)',
@@ -26,6 +28,7 @@ const dark: Colors = {
   ...light,
   background: '#000000',
   surface: '#1C1C1E',
+  raised: '#0F0F11',
   fill: '#2C2C2E',
   separator: '#38383B',
   switchTrack: '#6A6A70',

@@ -1,0 +1,13 @@
+import { Toaster } from 'burnt/web';
+import { createRoot } from 'react-dom/client';
+import { App } from './App';
+import { boot } from './boot';
+
+boot();
+
+createRoot(document.getElementById('root') as HTMLElement).render(
+  <>
+    <Toaster theme="system" position="top-center" offset={64} mobileOffset={{ top: 64 }} />
+    <App />
+  </>,
+);

@@ -1,0 +1,94 @@
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import Baby from 'lucide-react-native/icons/baby';
+import Check from 'lucide-react-native/icons/check';
+import CircleMinus from 'lucide-react-native/icons/circle-minus';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import ImagePlus from 'lucide-react-native/icons/image-plus';
+import ImageUp from 'lucide-react-native/icons/image-up';
+import LogOut from 'lucide-react-native/icons/log-out';
+import Pin from 'lucide-react-native/icons/pin';
+import PinOff from 'lucide-react-native/icons/pin-off';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Share from 'lucide-react-native/icons/share';
+import type { GuestView } from '../domain/guestView';
+import { t } from '../i18n';
+import * as owner from '../state/guest';
+import { Button } from '../ui/Button';
+import { Group } from '../ui/Group';
+import { Icon } from '../ui/Icon';
+import { Row, type RowProps } from '../ui/Row';
+import { Sheet } from '../ui/Sheet';
+import { explainNeedsPlus } from './needsPlus';
+
+interface ItemProps extends RowProps {
+  run: () => Promise<void>;
+  isOffered?: boolean;
+}
+
+function Item({ run, isOffered = true, ...row }: ItemProps) {
+  const plus = isOffered ? null : { value: t('menu.plus'), onPress: explainNeedsPlus };
+  return <Row aria-label={row.title} onPress={() => void run()} {...row} {...plus} />;
+}
+
+export function OwnerMenu({ view }: { view: GuestView }) {
+  const { isHeld, isOneAtATime, offers } = view;
+  const hasCurrent = view.ids.length > 0;
+  return (
+    <Sheet label={t('viewer.ownerMenu')} onClose={owner.closeOwnerSheet}>
+      {hasCurrent && (
+        <Group>
+          <Item
+            glyph={isHeld ? PinOff : Pin}
+            title={isHeld ? t('menu.release') : t('menu.hold')}
+            run={() => owner.setHeld(!isHeld)}
+          />
+          <Item glyph={ImageUp} title={t('menu.shareCurrent')} run={() => owner.share('current')} />
+          {!isHeld && (
+            <Item glyph={CircleMinus} title={t('menu.remove')} run={owner.removeCurrent} />
+          )}
+        </Group>
+      )}
+      {!isHeld && (
+        <Group>
+          <Item
+            glyph={Share}
+            title={t('menu.share')}
+            value={t('menu.allShown')}
+            run={() => owner.share('all')}
+          />
+          <Item
+            glyph={ArrowUpDown}
+            title={t('menu.reorder')}
+            run={() => owner.openOwnerSheet('reorder')}
+          />
+          <Item glyph={ImagePlus} title={t('menu.add')} run={owner.addPhotos} />
+          <Item
+            glyph={EyeOff}
+            title={t('menu.oneAtATime')}
+            aria-pressed={isOneAtATime}
+            accessibilityState={{ selected: isOneAtATime }}
+            trailing={isOneAtATime && <Icon glyph={Check} color="accentText" />}
+            isOffered={offers.oneAtATime}
+            run={() => owner.setOneAtATime(!isOneAtATime)}
+          />
+          <Item
+            glyph={RotateCcw}
+            title={t('menu.startOver')}
+            isOffered={offers.oneAtATime}
+            run={owner.startOver}
+          />
+        </Group>
+      )}
+      <Group>
+        <Item
+          glyph={Baby}
+          title={t('menu.childMode')}
+          isOffered={offers.childMode}
+          run={() => owner.lock(true)}
+        />
+        <Item glyph={LogOut} title={t('menu.end')} isDestructive run={owner.end} />
+      </Group>
+      <Button tone="neutral" label={t('common.close')} onPress={owner.closeOwnerSheet} />
+    </Sheet>
+  );
+}

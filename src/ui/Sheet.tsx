@@ -1,0 +1,60 @@
+import {
+  KeyboardAvoidingView,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Layer, type LayerProps } from './Layer';
+import { MAX_CONTENT_WIDTH, radius, space, useColors } from './theme';
+
+const MAX_SHEET_WIDTH = 440;
+
+interface Props extends Omit<LayerProps, 'style'> {
+  /** Keeps typed text from being lost to a stray tap. */
+  ignoresTapOutside?: boolean;
+}
+
+/** A card over a dimmed screen: at the bottom on a phone, in the centre where there is room. */
+export function Sheet({ label, onClose, ignoresTapOutside, children }: Props) {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const isWide = useWindowDimensions().width > MAX_CONTENT_WIDTH;
+  const backgroundColor = colors.raised;
+  const margins = { marginTop: insets.top + space.s, marginBottom: insets.bottom + space.s };
+  return (
+    <Layer label={label} onClose={onClose} style={{ backgroundColor: colors.scrim }}>
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        onPress={ignoresTapOutside ? undefined : onClose}
+        style={StyleSheet.absoluteFill}
+      />
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.frame, { justifyContent: isWide ? 'center' : 'flex-end' }]}
+      >
+        <View style={[styles.card, margins, { backgroundColor, borderColor: colors.separator }]}>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+        </View>
+      </KeyboardAvoidingView>
+    </Layer>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, alignItems: 'center', paddingHorizontal: space.s, pointerEvents: 'box-none' },
+  card: {
+    width: '100%',
+    maxWidth: MAX_SHEET_WIDTH,
+    flexShrink: 1,
+    borderRadius: radius.l,
+    borderWidth: StyleSheet.hairlineWidth,
+    overflow: 'hidden',
+  },
+  content: { padding: space.m, gap: space.m },
+});
