@@ -28,7 +28,13 @@ module.exports = {
   // The first test of a file also pays for Babel on a cold cache.
   testTimeout: 60_000,
   projects: [
-    { ...shared, displayName: 'rules', testMatch: ['**/*.test.ts'], transform: babelFor('ios') },
+    {
+      ...shared,
+      displayName: 'rules',
+      testMatch: ['**/*.test.ts'],
+      haste: { defaultPlatform: 'native', platforms: ['native'] },
+      transform: babelFor('ios'),
+    },
     phone('ios'),
     phone('android'),
   ],

@@ -1,0 +1,49 @@
+import { expect, type Page } from '@playwright/test';
+import sharp from 'sharp';
+
+/** Each test photo is one colour, so the screen itself tells which is shown. */
+const colours = {
+  red: [220, 30, 30],
+  green: [30, 180, 60],
+  blue: [30, 60, 220],
+  yellow: [240, 220, 30],
+  magenta: [220, 30, 200],
+  cyan: [30, 210, 220],
+  orange: [245, 130, 20],
+};
+export type Colour = keyof typeof colours;
+export const allColours = Object.keys(colours) as Colour[];
+
+export function photosOf(...names: Colour[]) {
+  return Promise.all(
+    names.map(async (name) => {
+      const [r, g, b] = colours[name];
+      const create = { width: 1200, height: 900, channels: 3, background: { r, g, b } } as const;
+      const buffer = await sharp({ create }).jpeg().toBuffer();
+      return { name: `${name}.jpg`, mimeType: 'image/jpeg', buffer };
+    }),
+  );
+}
+
+/** The test colours that cover a thumbnail's worth of the picture, the largest first. */
+export async function coloursIn(picture: Buffer): Promise<Colour[]> {
+  const pixels = await sharp(picture).removeAlpha().raw().toBuffer();
+  const areas = allColours.map((name) => {
+    let area = 0;
+    for (let at = 0; at < pixels.length; at += 3) {
+      if (colours[name].every((value, channel) => Math.abs(pixels[at + channel] - value) < 8)) area++;
+    }
+    return { name, area };
+  });
+  const present = areas.filter(({ area }) => area > 200);
+  return present.sort((a, b) => b.area - a.area).map(({ name }) => name);
+}
+
+export const coloursOnScreen = async (page: Page) => coloursIn(await page.screenshot());
+
+/** Waits until that photo has come to rest across the middle of the screen. */
+export async function expectShown(page: Page, colour: Colour) {
+  const { width, height } = page.viewportSize();
+  const clip = { x: 0, y: height / 2 - 60, width, height: 120 };
+  await expect.poll(async () => coloursIn(await page.screenshot({ clip }))).toEqual([colour]);
+}
