@@ -5,9 +5,8 @@ import type { ByteRange } from '../types';
 export const MARKER = {
   app0: 0xe0,
   app1: 0xe1,
-  app2: 0xe2,
-  app10: 0xea,
   app14: 0xee,
+  app15: 0xef,
   comment: 0xfe,
   startOfImage: 0xd8,
   endOfImage: 0xd9,

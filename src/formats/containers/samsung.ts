@@ -11,7 +11,6 @@ export interface SamsungField {
   data: ByteRange;
 }
 
-export const SAMSUNG_HEADER_SIZE = 12;
 const RECORD_SIZE = 12;
 
 /** Samsung appends named blocks to a file, then a directory of them (SEFH), its size and "SEFT". */
