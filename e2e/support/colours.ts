@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 import sharp from 'sharp';
+import { fixture } from '../../test/fixtures';
 
 /** Each test photo is one colour, so the screen itself tells which is shown. */
 const colours = {
@@ -14,16 +15,8 @@ const colours = {
 export type Colour = keyof typeof colours;
 export const allColours = Object.keys(colours) as Colour[];
 
-export function photosOf(...names: Colour[]) {
-  return Promise.all(
-    names.map(async (name) => {
-      const [r, g, b] = colours[name];
-      const create = { width: 1200, height: 900, channels: 3, background: { r, g, b } } as const;
-      const buffer = await sharp({ create }).jpeg().toBuffer();
-      return { name: `${name}.jpg`, mimeType: 'image/jpeg', buffer };
-    }),
-  );
-}
+export const photosOf = (...names: Colour[]) =>
+  Promise.all(names.map((name) => fixture.jpeg({ name: `${name}.jpg`, rgb: colours[name] })));
 
 /** The test colours that cover a thumbnail's worth of the picture, the largest first. */
 export async function coloursIn(picture: Buffer): Promise<Colour[]> {
@@ -31,7 +24,8 @@ export async function coloursIn(picture: Buffer): Promise<Colour[]> {
   const areas = allColours.map((name) => {
     let area = 0;
     for (let at = 0; at < pixels.length; at += 3) {
-      if (colours[name].every((value, channel) => Math.abs(pixels[at + channel] - value) < 8)) area++;
+      if (colours[name].every((value, channel) => Math.abs(pixels[at + channel] - value) < 8))
+        area++;
     }
     return { name, area };
   });

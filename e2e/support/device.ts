@@ -1,7 +1,10 @@
 import { expect, type Page } from '@playwright/test';
 
 /** Posts files to the share target, as the system does for the installed app. */
-export async function shareIn(page: Page, files: { name: string; mimeType: string; buffer: Buffer }[]) {
+export async function shareIn(
+  page: Page,
+  files: { name: string; mimeType: string; buffer: Buffer }[],
+) {
   await page.evaluate(() => navigator.serviceWorker.ready);
   const manifest = await (await page.request.get('/manifest.webmanifest')).json();
   await page.evaluate(({ action, method, enctype, params }) => {
@@ -10,14 +13,18 @@ export async function shareIn(page: Page, files: { name: string; mimeType: strin
     document.body.append(form);
   }, manifest.share_target);
   await page.locator('#share-in').setInputFiles(files);
-  await Promise.all([page.waitForEvent('load'), page.locator('#share-in').evaluate((input) => input.form.submit())]);
+  await Promise.all([
+    page.waitForEvent('load'),
+    page.locator('#share-in').evaluate((input) => input.form.submit()),
+  ]);
 }
 
 export const storedRecords = (page: Page) => page.evaluate(() => ({ ...localStorage }));
 
 export function editRecord(page: Page, key: string, text: string | null) {
   return page.evaluate(
-    ([name, value]) => (value === null ? localStorage.removeItem(name) : localStorage.setItem(name, value)),
+    ([name, value]) =>
+      value === null ? localStorage.removeItem(name) : localStorage.setItem(name, value),
     [`records\\${key}`, text],
   );
 }
@@ -25,7 +32,8 @@ export function editRecord(page: Page, key: string, text: string | null) {
 /** The number of files in IndexedDB, after deleting every record that holds one of the named files. */
 export function storedFileCount(page: Page, deleteNames: string[] = []): Promise<number> {
   return page.evaluate(async (doomed) => {
-    const done = (request) => new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+    const done = (request) =>
+      new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
     const filesIn = (value) => {
       if (value instanceof Blob) return [value];
       return value && typeof value === 'object' ? Object.values(value).flatMap(filesIn) : [];
@@ -47,7 +55,8 @@ export function storedFileCount(page: Page, deleteNames: string[] = []): Promise
   }, deleteNames);
 }
 
-export const expectCopies = (page: Page, count: number) => expect.poll(() => storedFileCount(page)).toBe(count);
+export const expectCopies = (page: Page, count: number) =>
+  expect.poll(() => storedFileCount(page)).toBe(count);
 
 /** Counts WebAuthn prompts from the next page load on. */
 export async function countPrompts(page: Page) {
@@ -69,9 +78,13 @@ export async function addShareSheet(page: Page) {
     shares.push(files.map(({ name, bytes }) => ({ name, buffer: Buffer.from(bytes) }))),
   );
   await page.addInitScript(() => {
-    const read = async (file) => ({ name: file.name, bytes: new Uint8Array(await file.arrayBuffer()) });
+    const read = async (file) => ({
+      name: file.name,
+      bytes: new Uint8Array(await file.arrayBuffer()),
+    });
     navigator.canShare = () => true;
-    navigator.share = async ({ files }) => void (await window.noteShare(await Promise.all(files.map(read))));
+    navigator.share = async ({ files }) =>
+      void (await window.noteShare(await Promise.all(files.map(read))));
   });
   return shares;
 }
