@@ -40,6 +40,8 @@ async function main() {
   closeWithGrace({ delay: SHUTDOWN_LIMIT_MS, logger }, async ({ err, signal }) => {
     if (err) logger.error({ err }, 'Stopping after an unexpected error');
     else logger.info({ signal }, 'Stopping once the requests in hand are answered');
+    // A kept-alive connection that was busy when closing began would otherwise stay open.
+    setInterval(() => app.server.closeIdleConnections(), 100).unref();
     await Promise.all([app.close(), stopWorker()]);
     await db.destroy();
   });
