@@ -17,6 +17,8 @@ function sqliteDialect(file: string) {
   // A notification that was answered with 200 is never sent again, so it must survive a power cut.
   sqlite.pragma('synchronous = FULL');
   sqlite.pragma('foreign_keys = ON');
+  // 48 MB of pages: most reads then need no system call, and the process stays under 200 MB.
+  sqlite.pragma('cache_size = -48000');
 
   // Kysely prepares a statement at every call, which costs more than running it. The cache stays
   // small because no query's text depends on its input.

@@ -38,7 +38,16 @@ export async function createApp(config: Config, services: Services, logger: Fast
 
   // Any origin may call: credentials travel in a header, never in a cookie.
   await app.register(cors, { methods: ['GET', 'POST', 'DELETE'], maxAge: 7_200 });
-  await app.register(rateLimit, { max: config.RATE_LIMIT_PER_MINUTE, timeWindow: MINUTE_MS });
+  await app.register(rateLimit, {
+    max: config.RATE_LIMIT_PER_MINUTE,
+    timeWindow: MINUTE_MS,
+    // A client hears of the limit when it meets it, not in every answer.
+    addHeadersOnExceeding: {
+      'x-ratelimit-limit': false,
+      'x-ratelimit-remaining': false,
+      'x-ratelimit-reset': false,
+    },
+  });
   await app.register(swagger, {
     transform: jsonSchemaTransform,
     openapi: {

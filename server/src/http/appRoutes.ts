@@ -123,6 +123,9 @@ export const appRoutes: FastifyPluginCallbackZod<Services> = (app, services, don
       querystring: entitlementQuerySchema,
       response: replies(entitlementResponseSchema),
     },
+    // The hot path. Its answer is built field by field, typed by the contract, and checked by the app.
+    serializerCompiler: () => JSON.stringify,
+    childLoggerFactory: (logger) => logger,
     async handler(request, reply) {
       const { query } = request;
       const answer = await purchases.readEntitlement(identityOf(request), query);
