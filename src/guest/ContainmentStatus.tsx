@@ -4,7 +4,7 @@ import { t } from '../i18n';
 import { containment } from '../platform/containment';
 import { engageContainment } from '../state/guest';
 import { Touchable } from '../ui/Touchable';
-import { Chip } from './Chip';
+import { Chip } from '../ui/Chip';
 
 const subscribe = (listener: () => void) => containment.onChange(listener);
 

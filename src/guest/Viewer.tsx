@@ -10,7 +10,7 @@ import { end, revealNext, select, useIsInterrupted, useOwnerSheet } from '../sta
 import { Button } from '../ui/Button';
 import { Covered } from '../ui/Covered';
 import { EmptyState } from '../ui/EmptyState';
-import { Text } from '../ui/Text';
+import { UnseenText } from '../ui/Text';
 import { palettes } from '../ui/theme';
 import { useBack } from '../ui/useBack';
 import { ChildLock } from './ChildLock';
@@ -50,9 +50,7 @@ export function Viewer({ view, currentId }: Props) {
     <View onAccessibilityEscape={leave} style={styles.viewer}>
       <StatusBar barStyle="light-content" hidden={!showsControls} animated />
       <Covered isCovered={isGridOpen || ownerSheet !== null}>
-        <Text role="heading" style={styles.unseen}>
-          {t('viewer.title')}
-        </Text>
+        <UnseenText role="heading">{t('viewer.title')}</UnseenText>
         {currentId === null ? (
           <EmptyState glyph={EyeOff} title={t('viewer.nothingShown')}>
             {hasHiddenNext && <Button label={t('gallery.next')} onPress={revealNext} />}
@@ -94,5 +92,4 @@ export function Viewer({ view, currentId }: Props) {
 
 const styles = StyleSheet.create({
   viewer: { flex: 1, backgroundColor: palettes.dark.background },
-  unseen: { position: 'absolute', width: 1, height: 1, overflow: 'hidden' },
 });

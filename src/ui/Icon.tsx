@@ -1,8 +1,8 @@
-import type { LucideIcon } from 'lucide-react-native';
+import type { ComponentType } from 'react';
 import { View } from 'react-native';
 import { useColors, type Colors } from './theme';
 
-export type Glyph = LucideIcon;
+export type Glyph = ComponentType<{ size: number; color: string }>;
 
 interface Props {
   glyph: Glyph;

@@ -21,3 +21,10 @@ export function Text({ variant = 'body', color = 'text', isCentered, style, ...p
     />
   );
 }
+
+/** For screen readers alone. */
+export function UnseenText(props: TextProps) {
+  return (
+    <Text {...props} style={{ position: 'absolute', width: 1, height: 1, overflow: 'hidden' }} />
+  );
+}

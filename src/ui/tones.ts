@@ -7,6 +7,7 @@ export const tones = {
   neutral: { fill: 'fill', ink: 'text' },
   danger: { fill: 'dangerFill', ink: 'onAccent' },
   overlay: { fill: 'overlay', ink: 'onOverlay' },
+  onOverlay: { fill: null, ink: 'onOverlay' },
   plain: { fill: null, ink: 'accentText' },
 } satisfies Record<string, { fill: keyof Colors | null; ink: keyof Colors }>;
 

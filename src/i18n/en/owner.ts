@@ -34,7 +34,7 @@ export const owner = {
     handOver: 'Hand Over',
     addMore: 'Add More',
     hint_one: '{{count}} item',
-    hint_other: '{{count}} items. Touch and hold to reorder.',
+    hint_other: '{{count}} items. Hold and drag, or tap, to reorder.',
     oneAtATime: 'One at a Time',
     oneAtATimeDetail: 'What comes next stays hidden.',
     lock: 'Lock',

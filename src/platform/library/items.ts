@@ -45,19 +45,6 @@ export function knownItem(id: ItemId): Item | undefined {
   return known.get(id);
 }
 
-export function loadItem(id: ItemId): Promise<Item> {
-  return new Promise((resolve) => {
-    const settle = () => {
-      const item = known.get(id);
-      if (!item) return;
-      stop();
-      resolve(item);
-    };
-    const stop = watchItem(id, settle);
-    settle();
-  });
-}
-
 /** Undefined until the facts arrive. */
 export function useItem(id: ItemId): Item | undefined {
   const subscribe = useCallback((notify: () => void) => watchItem(id, notify), [id]);

@@ -1,16 +1,10 @@
 import type { ItemId } from '../../../domain/item';
 import { findLocationPatches } from '../../../formats/location';
 import { createNamer } from '../../../formats/outgoingNames';
-import { probeFile } from '../../../formats/probe';
 import type { Patch } from '../../../formats/types';
-import { readOriginal } from '../../library/web/files';
+import { sourceOf } from '../../library/web/blobSource';
+import { openFile } from '../../library/web/files';
 import type { Job } from '../../types';
-
-const sourceOf = (blob: Blob) => ({
-  size: blob.size,
-  read: async (offset: number, length: number) =>
-    new Uint8Array(await blob.slice(offset, offset + length).arrayBuffer()),
-});
 
 /** Slices are references, so a patched video takes no more memory than its patches. */
 function patched(file: File, patches: readonly Patch[]): BlobPart[] {
@@ -34,8 +28,7 @@ export async function outgoingFiles(
   for (const [index, id] of ids.entries()) {
     job.signal.throwIfAborted();
     job.onProgress(index / ids.length);
-    const original = await readOriginal(id);
-    const facts = original && (await probeFile(sourceOf(original))).facts;
+    const { file: original, facts } = await openFile(id);
     if (!facts) continue;
     const patches = await findLocationPatches(sourceOf(original), options);
     if (!patches) uncleanedCount += 1;

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
-import { Icon, type Glyph } from '../ui/Icon';
-import { Text } from '../ui/Text';
-import { MIN_TARGET, radius, space, useColors } from '../ui/theme';
+import { Icon, type Glyph } from './Icon';
+import { Text } from './Text';
+import { MIN_TARGET, radius, space, useColors } from './theme';
 
-/** A word on the session's state, floating over the photo. */
+/** A word that floats over the photo. */
 export function Chip({ glyph, label }: { glyph?: Glyph; label: string }) {
   return (
     <View style={[styles.chip, { backgroundColor: useColors().overlay }]}>

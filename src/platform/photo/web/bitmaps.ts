@@ -1,0 +1,102 @@
+import type { ItemId } from '../../../domain/item';
+import { reportProblem } from '../../library/items';
+import { decode, DECODER_COUNT } from './decoders';
+import type { Cut } from './types';
+
+export interface Picture {
+  id: ItemId;
+  kind: 'page' | 'detail' | 'thumbnail';
+  cut: Cut;
+}
+
+interface Claim {
+  /** Lower goes first. `URGENT` is what the guest is looking at. */
+  rank: number;
+  onReady?: (bitmap: ImageBitmap) => void;
+}
+
+interface Entry extends Picture {
+  claims: Set<Claim>;
+  state: 'waiting' | 'decoding' | 'failed' | ImageBitmap;
+}
+
+export const URGENT = 0;
+/** Thumbnails that scrolled away are kept up to this many pixels (16 MB). Nothing else is. */
+const SPARE_THUMBNAIL_PIXELS = 4e6;
+
+/** In order of last use. */
+const entries = new Map<string, Entry>();
+const decoding = new Set<Entry>();
+let isTidyDue = false;
+
+export const keyOf = (picture: Picture): string => JSON.stringify(picture);
+const rankOf = ({ claims }: Entry) => Math.min(...[...claims].map(({ rank }) => rank));
+
+function drop(key: string, entry: Entry): void {
+  entries.delete(key);
+  if (typeof entry.state === 'object') entry.state.close();
+  entry.state = 'failed';
+}
+
+async function run(entry: Entry): Promise<void> {
+  entry.state = 'decoding';
+  decoding.add(entry);
+  const result = await decode(entry.id, entry.cut, entry.kind === 'thumbnail').catch(() => null);
+  decoding.delete(entry);
+  const isStillWanted = [...entries.values()].includes(entry);
+  if (result instanceof ImageBitmap && isStillWanted) {
+    entry.state = result;
+    entry.claims.forEach(({ onReady }) => onReady?.(result));
+  } else {
+    entry.state = 'failed';
+    if (result instanceof ImageBitmap) result.close();
+    // A zoom that runs out of memory still has the page under it.
+    else if (result && entry.kind !== 'detail') reportProblem(entry.id, result);
+  }
+  tidySoon();
+}
+
+function tidy(): void {
+  isTidyDue = false;
+  let sparePixels = 0;
+  for (const [key, entry] of [...entries].reverse()) {
+    if (entry.claims.size > 0 || entry.state === 'decoding') continue;
+    const isSpare = entry.kind === 'thumbnail' && typeof entry.state === 'object';
+    if (isSpare) sparePixels += entry.cut.width * entry.cut.height;
+    if (!isSpare || sparePixels > SPARE_THUMBNAIL_PIXELS) drop(key, entry);
+  }
+  const waiting = [...entries.values()].filter(({ state }) => state === 'waiting');
+  for (const entry of waiting.sort((a, b) => rankOf(a) - rankOf(b))) {
+    const isUrgent = rankOf(entry) === URGENT;
+    // What is on screen gets the processor to itself, and never waits for a free decoder.
+    const isHeldBack = [...decoding].some((other) => rankOf(other) === URGENT);
+    if (decoding.size >= DECODER_COUNT + Number(isUrgent) || (isHeldBack && !isUrgent)) return;
+    void run(entry);
+  }
+}
+
+/** After the render in hand, so that a picture passed from one view to another is not dropped. */
+function tidySoon(): void {
+  if (!isTidyDue) queueMicrotask(tidy);
+  isTidyDue = true;
+}
+
+/** Keeps the picture decoded until released. One that is ready is delivered before this returns. */
+export function claim(picture: Picture, wish: Claim): () => void {
+  const key = keyOf(picture);
+  const entry = entries.get(key) ?? { ...picture, claims: new Set(), state: 'waiting' };
+  entries.delete(key);
+  entries.set(key, entry);
+  entry.claims.add(wish);
+  if (typeof entry.state === 'object') wish.onReady?.(entry.state);
+  tidySoon();
+  return () => {
+    entry.claims.delete(wish);
+    tidySoon();
+  };
+}
+
+export function dropAllBut(ids: readonly ItemId[]): void {
+  const kept = new Set(ids);
+  for (const [key, entry] of entries) if (!kept.has(entry.id)) drop(key, entry);
+}
