@@ -43,7 +43,7 @@ export default defineConfig({
   envDir: '..',
   envPrefix: 'EXPO_PUBLIC_',
   plugins: [
-    rnw({ babel: { plugins: ['react-native-worklets/plugin'] } }),
+    rnw({ babel: { plugins: [['react-native-worklets/plugin', { omitNativeOnlyData: true }]] } }),
     installable,
     contentSecurityPolicy(),
   ],

@@ -18,7 +18,7 @@ import { addShareSheet, expectCopies, shareIn, storedFileCount } from './support
 import { swipe } from './support/touch';
 import { fixture } from '../test/fixtures';
 
-const sets = (page) => page.getByTestId('history-set');
+const sets = (page) => page.getByTestId('history-set').filter({ visible: true });
 const openSet = (page, index) => sets(page).nth(index).getByRole('button').first().tap();
 
 async function openOnPlus(page) {
@@ -125,7 +125,7 @@ test('acceptance check 7: a renamed, pinned and extended set is listed first', a
   await expectCopies(page, 4);
   await page.reload();
   await goTo(page, 'History');
-  await expect(sets(page).filter({ visible: true }).first()).toContainText(
+  await expect(sets(page).first()).toContainText(
     '<img src=x> 夏 {{count}}Pinned · 3 items',
   );
 });

@@ -75,6 +75,7 @@ function recheckItems(): void {
 /** Nothing here prompts: the owner's face would pass by accident. */
 function catchUp(): void {
   store.set(isAwayAtom, false);
+  containment.setSessionRunning(store.get(isHandedOverAtom));
   refitDraft();
   currentTier();
   void checkCanAuthenticate();
@@ -99,6 +100,8 @@ export function boot(): Unsubscribe {
     inbox.listen((arrival) => void route(arrival)),
   ];
   followSession();
+  // A picker that outlived the last launch would show the library over a session.
+  if (store.get(isHandedOverAtom)) dropOwnerWork();
   catchUp();
   sender.sweep().catch(report);
   if (!store.get(isHandedOverAtom)) {

@@ -24,7 +24,10 @@ const onPlus = applyAnswer(noEntitlement, answerOf({ status: 'active' }), at(0))
 test('a wipe is due only after an "ended" that names our purchase, with none pending', () => {
   const standing = fc.oneof(
     fc.record({ status: fc.constantFrom('active', 'suspended', 'unknown') }),
-    fc.record({ status: fc.constant('ended'), purchaseId: fc.constantFrom('ours', 'other', 'small') }),
+    fc.record({
+      status: fc.constant('ended'),
+      purchaseId: fc.constantFrom('ours', 'other', 'small'),
+    }),
   );
   const step = fc.tuple(standing, standing, fc.nat(), fc.boolean());
   const property = fc.property(fc.array(step), (steps) => {
@@ -40,7 +43,10 @@ test('a wipe is due only after an "ended" that names our purchase, with none pen
 
 test('"unknown" answers do not renew the seven days', () => {
   const doubted = applyAnswer(onPlus, answerOf({ status: 'unknown' }), at(OFFLINE_GRACE_MS));
-  expect([0, 1].map((extra) => tierAt(doubted, OFFLINE_GRACE_MS + extra))).toEqual(['plus', 'free']);
+  expect([0, 1].map((extra) => tierAt(doubted, OFFLINE_GRACE_MS + extra))).toEqual([
+    'plus',
+    'free',
+  ]);
 });
 
 test('a downgrade gives No Ads and ends History', () => {

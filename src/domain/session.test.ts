@@ -17,7 +17,8 @@ function begin(ids, mode, { tier = 'plus', isLocked = false } = {}) {
   return { session: startSession(draft, { id: 's', now: 0, isLocked }), isLocked };
 }
 
-const after = (handover, ...actions) => actions.reduce((now, action) => reduce(now, action, owner), handover);
+const after = (handover, ...actions) =>
+  actions.reduce((now, action) => reduce(now, action, owner), handover);
 const seen = (handover, missing = none) => guestView(handover, missing).ids.join('');
 const reveal = { type: 'reveal', missingIds: none };
 
@@ -27,7 +28,11 @@ const action = fc.oneof(
   fc.record({ type: fc.constant('move'), id, toIndex: fc.integer({ min: -2, max: 9 }) }),
   fc.record({ type: fc.constantFrom('remove', 'hold'), id }),
   fc.record({ type: fc.constant('add'), picks: fc.array(id).map(photos) }),
-  fc.record({ type: fc.constant('switchMode'), mode: fc.constantFrom('all', 'oneAtATime'), currentId: id }),
+  fc.record({
+    type: fc.constant('switchMode'),
+    mode: fc.constantFrom('all', 'oneAtATime'),
+    currentId: id,
+  }),
   fc.record({ type: fc.constant('lock'), isChildMode: fc.boolean() }),
   fc.record({ type: fc.constantFrom('startOver', 'unlock') }),
 );
@@ -41,7 +46,9 @@ test('only a reveal, Start Over or a switch to all brings a hidden item into vie
       const hidden = handover.session.itemIds.slice(handover.session.revealedCount);
       const slippedIn = [...seen(outcome)].filter((one) => hidden.includes(one));
       if (step.mode !== 'all') {
-        expect(slippedIn.length).toBeLessThanOrEqual(['reveal', 'startOver'].includes(step.type) ? 1 : 0);
+        expect(slippedIn.length).toBeLessThanOrEqual(
+          ['reveal', 'startOver'].includes(step.type) ? 1 : 0,
+        );
       }
       expect(sessionSchema.safeParse(outcome.session).success).toBe(true);
       expect(new Set(outcome.session.itemIds).size).toBe(outcome.session.itemIds.length);
@@ -52,11 +59,17 @@ test('only a reveal, Start Over or a switch to all brings a hidden item into vie
 });
 
 test("while locked, every owner action is refused without this session's grant", () => {
-  const ownerAction = fc.oneof(action, fc.constant({ type: 'end' })).filter(({ type }) => type !== 'reveal');
+  const ownerAction = fc
+    .oneof(action, fc.constant({ type: 'end' }))
+    .filter(({ type }) => type !== 'reveal');
   const badGrant = fc.constantFrom(null, { sessionId: 'earlier' }, { sessionId: null });
   const locked = begin('abc', 'all', { isLocked: true });
   fc.assert(
-    fc.property(ownerAction, badGrant, (step, grant) => reduce(locked, step, grant).kind === 'refused'),
+    fc.property(
+      ownerAction,
+      badGrant,
+      (step, grant) => reduce(locked, step, grant).kind === 'refused',
+    ),
     seeded,
   );
 });
@@ -83,7 +96,11 @@ test('a reveal passes over missing items, and there is no next when only those r
 });
 
 test('switching to one at a time keeps what led up to the current item', () => {
-  const switched = after(begin('abcd', 'all'), { type: 'switchMode', mode: 'oneAtATime', currentId: 'b' });
+  const switched = after(begin('abcd', 'all'), {
+    type: 'switchMode',
+    mode: 'oneAtATime',
+    currentId: 'b',
+  });
   expect(seen(switched)).toBe('ab');
 });
 

@@ -3,6 +3,7 @@ import { idsOf } from '../domain/plans';
 import { t } from '../i18n';
 import { library } from '../platform/library';
 import { monitoring } from '../platform/monitoring';
+import { sender } from '../platform/sender';
 import { valueOr } from '../platform/storage';
 import { toast } from '../platform/toast';
 import { refreshEntries, storedHistoryAtom } from './historyRecords';
@@ -27,6 +28,12 @@ function idsInUse(): Set<ItemId> | null {
 /** Deletes the app's copies that nothing names any more. The photo library is out of its reach. */
 export function sweepCopies(): void {
   library.sweep(idsInUse).catch((error: unknown) => monitoring.report(error));
+}
+
+/** After a delete or a wipe, the temporary files of earlier shares go too. */
+export function sweepEverything(): void {
+  sweepCopies();
+  sender.sweep().catch((error: unknown) => monitoring.report(error));
 }
 
 export function keepItems(ids: readonly ItemId[]): void {

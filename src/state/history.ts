@@ -5,7 +5,7 @@ import { append, moveTo, without } from '../domain/order';
 import { hasFeature, idsOf } from '../domain/plans';
 import { t } from '../i18n';
 import { valueOr } from '../platform/storage';
-import { keepItems, sweepCopies } from './copies';
+import { keepItems, sweepCopies, sweepEverything } from './copies';
 import { ask } from './dialogs';
 import { removeEntries, saveEntry, storedHistoryAtom } from './historyRecords';
 import { confirmOwner, isOwnerInDoubtAtom, isOwnerPresent } from './ownerCheck';
@@ -73,7 +73,7 @@ export async function deleteEntries(ids: readonly string[]): Promise<void> {
   };
   if (!(await ask(question)) || !isHistoryOpen()) return;
   removeEntries(ids);
-  sweepCopies();
+  sweepEverything();
 }
 
 export function showAgain(id: string): void {

@@ -5,7 +5,7 @@ import { t } from '../i18n';
 import { formatDateTime } from '../i18n/format';
 import { valueOr } from '../platform/storage';
 import { toast } from '../platform/toast';
-import { sweepCopies } from './copies';
+import { sweepEverything } from './copies';
 import { removeEntries, saveEntry, storedIds } from './historyRecords';
 import { currentHandover, historyRecord, records } from './records';
 
@@ -23,6 +23,6 @@ export function wipeHistoryIfDue(): void {
   if (!entitlement?.isWipeDue || currentHandover()) return;
   removeEntries(storedIds());
   records.entitlement.save({ ...entitlement, isWipeDue: false });
-  sweepCopies();
+  sweepEverything();
   toast(t('toast.plusEnded', { returnObjects: true }));
 }

@@ -8,6 +8,7 @@ const KEY_PAN_STEP = 80;
 const WHEEL_TURN = 40;
 /** A trackpad's coasting is one gesture until it has been quiet this long. */
 const WHEEL_QUIET_MS = 160;
+const PAGE = '[data-testid="viewer-page"]';
 const STILL = { x: 0, y: 0 };
 
 const isWithin = ({ target }: Event, selector: string) =>
@@ -56,7 +57,7 @@ export const useDesktopInput: UseDesktopInput = (input) => {
   });
 
   const onWheel = useEffectEvent((event: WheelEvent) => {
-    if (!isWithin(event, '[data-testid="viewer-page"]')) return;
+    if (!isWithin(event, PAGE)) return;
     event.preventDefault();
     onInteract();
     const { deltaX, deltaY, timeStamp } = event;
@@ -77,6 +78,9 @@ export const useDesktopInput: UseDesktopInput = (input) => {
     const { signal } = listening;
     window.addEventListener('keydown', (event) => onKey(event), { signal });
     window.addEventListener('wheel', (event) => onWheel(event), { signal, passive: false });
+    // Chromium would otherwise start an unseen fling, and swallow the next tap to stop it.
+    const keepTouch = (event: Event) => isWithin(event, PAGE) && event.preventDefault();
+    window.addEventListener('touchmove', keepTouch, { signal, passive: false });
     // A browser's menu offers Back, Reload and the picture itself.
     window.addEventListener('contextmenu', (event) => event.preventDefault(), { signal });
     return () => listening.abort();

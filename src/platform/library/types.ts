@@ -25,7 +25,7 @@ export interface Library {
    * deleting, does nothing on null, and spares a pick or share-in that is still being delivered.
    */
   sweep(inUse: () => ReadonlySet<ItemId> | null): Promise<void>;
-  /** A video, or the clip of a Live or motion photo. Null when there is none to play. */
+  /** A video or, in the browser, the clip of a Live or motion photo. Null when there is none to play. */
   openPlayable(id: ItemId): Promise<Playable | null>;
   /** Calls back when assets may have come or gone. */
   onChange(listener: () => void): Unsubscribe;

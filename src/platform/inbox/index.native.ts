@@ -1,0 +1,54 @@
+import { Linking, Platform } from 'react-native';
+import * as z from 'zod/mini';
+import { Handover } from '../../../modules/handover';
+import { adopt, discardStaged } from '../library/native/copies';
+import { lifecycle } from '../lifecycle';
+import type { Arrival, Inbox } from './types';
+
+/** A request from a Lock Screen that was never unlocked must not open the picker hours later. */
+const CHOOSE_LASTS_MS = 60_000;
+const CHOOSE_LINK = /^[\w.+-]+:\/\/choose\b/;
+
+const arrivalsSchema = z.object({ chooseRequestedAt: z.number(), shares: z.array(z.unknown()) });
+const shareSchema = z
+  .array(z.string().check(z.regex(/^(file|content):\/\//)))
+  .check(z.minLength(1));
+
+const shareIn = (payload: unknown): Arrival => ({
+  kind: 'shareIn',
+  async accept() {
+    const uris = await shareSchema.parseAsync(payload);
+    return adopt(
+      uris.map((uri) => ({ uri, isVideo: false })),
+      () => true,
+    );
+  },
+  discard: () => Promise.resolve(shareSchema.safeParse(payload).data?.forEach(discardStaged)),
+});
+
+export const inbox: Inbox = {
+  listen(listener) {
+    const collect = () =>
+      void Handover.takeArrivals().then((taken) => {
+        const { chooseRequestedAt, shares } = arrivalsSchema.parse(taken);
+        shares.forEach((payload) => listener(shareIn(payload)));
+        if (Math.abs(Date.now() - chooseRequestedAt) < CHOOSE_LASTS_MS)
+          listener({ kind: 'choose' });
+      });
+    // On Android the module takes links from their intents, so that none is delivered twice.
+    const follow = (url: string | null | undefined) => {
+      if (Platform.OS === 'ios' && CHOOSE_LINK.test(url ?? '')) listener({ kind: 'choose' });
+    };
+    const subscriptions = [
+      Handover.addListener('onArrival', collect),
+      Linking.addEventListener('url', ({ url }) => follow(url)),
+    ];
+    const stopWatching = lifecycle.onReturn(collect);
+    collect();
+    void Linking.getInitialURL().then(follow);
+    return () => {
+      stopWatching();
+      subscriptions.forEach((subscription) => subscription.remove());
+    };
+  },
+};

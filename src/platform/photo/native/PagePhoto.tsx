@@ -1,0 +1,83 @@
+import { useEffect, useMemo, useState } from 'react';
+import { PixelRatio, StyleSheet, View } from 'react-native';
+import { library } from '../../library';
+import { reportProblem } from '../../library/items';
+import { uriOf } from '../../library/native/copies';
+import { TRANSPARENCY_BACKDROP } from '../fit';
+import type { PagePhotoProps } from '../types';
+import { Picture } from './Picture';
+
+/** Android refuses to draw a bitmap of about 100 MB, and textures have a longest side. */
+const MAX_DETAIL_PIXELS = 24e6;
+const MAX_DETAIL_SIDE = 8192;
+/** PhotoKit reports no error for an original that it cannot fetch, so silence this long is one. */
+const PATIENCE_MS = 8000;
+const PREVIEW_SHRINKAGE = 4;
+
+/** How many times the page's size the zoomed copy is laid out at. */
+function detailFactor({ item, size }: Pick<PagePhotoProps, 'item' | 'size'>): number {
+  const [width, height] = [size.width * PixelRatio.get(), size.height * PixelRatio.get()];
+  const byMemory = Math.sqrt(MAX_DETAIL_PIXELS / (width * height));
+  return Math.min(
+    item.width / width || Infinity,
+    byMemory,
+    MAX_DETAIL_SIDE / Math.max(width, height),
+  );
+}
+
+export function PagePhoto({ item, size, isCurrent, zoom, onStatus }: PagePhotoProps) {
+  const { id } = item;
+  const uri = useMemo(() => uriOf(id), [id]);
+  const [progress, setProgress] = useState<number | 'shown' | 'failed'>(0);
+
+  useEffect(() => {
+    if (progress === 'shown') {
+      onStatus({ kind: 'shown' });
+      return;
+    }
+    if (progress !== 'failed' && progress > 0) onStatus({ kind: 'downloading', progress });
+    const diagnose = async () => {
+      if ((await library.findMissing([id])).length > 0) reportProblem(id, 'missing');
+      else if ((await library.findInCloud([id])).length > 0) onStatus({ kind: 'offline' });
+      else if (progress === 'failed') reportProblem(id, 'unsupported');
+    };
+    const timer = setTimeout(() => void diagnose(), progress === 'failed' ? 0 : PATIENCE_MS);
+    return () => clearTimeout(timer);
+  }, [id, progress, onStatus]);
+
+  // expo-image decodes at layout size, so a copy is laid out at another size and scaled to fit.
+  const laidOutAt = (factor: number) => ({
+    position: 'absolute' as const,
+    width: size.width * factor,
+    height: size.height * factor,
+    left: (size.width * (1 - factor)) / 2,
+    top: (size.height * (1 - factor)) / 2,
+    transform: [{ scale: 1 / factor }],
+  });
+  const detail = detailFactor({ item, size });
+  const isShown = progress === 'shown';
+  return (
+    <View
+      style={[StyleSheet.absoluteFill, styles.page, isShown && item.width > 0 && styles.backdrop]}
+    >
+      {!isShown && <Picture uri={uri} style={laidOutAt(1 / PREVIEW_SHRINKAGE)} />}
+      <Picture
+        uri={uri}
+        contentFit={item.width > 0 ? 'cover' : 'contain'}
+        autoplay={isCurrent}
+        priority={isCurrent ? 'high' : 'low'}
+        onProgress={({ loaded, total }) =>
+          setProgress((now) => (now === 'shown' ? now : loaded / (total || 1)))
+        }
+        onLoad={() => setProgress('shown')}
+        onError={() => setProgress('failed')}
+      />
+      {zoom && detail > 1 && <Picture uri={uri} style={laidOutAt(detail)} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { pointerEvents: 'none' },
+  backdrop: { backgroundColor: TRANSPARENCY_BACKDROP },
+});
