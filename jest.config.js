@@ -16,7 +16,7 @@ const phone = (platform) => ({
   testMatch: ['**/*.test.tsx'],
   haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
   resolver: '<rootDir>/test/resolver.js',
-  transform: babelFor(platform),
+  transform: { ...babelFor(platform), '\\.png$': '@react-native/jest-preset/jest/assetFileTransformer.js' },
   transformIgnorePatterns: [
     'node_modules/(?!@?react-native|@react-navigation|@shopify|@sentry|expo|burnt|lucide|jotai)',
   ],

@@ -73,7 +73,7 @@ const moves = {
     device.library.delete(anyId(n));
     emit('libraryChange');
   },
-  expirePlan: () => billing.simulateExpiry(),
+  expirePlan: () => device.isStorageFull || billing.simulateExpiry(),
   passEightDays: () => (now += 8 * 24 * 3600 * 1000),
   fillStorage: () => (device.isStorageFull = !device.isStorageFull),
 };

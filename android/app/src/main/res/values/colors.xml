@@ -1,0 +1,3 @@
+<resources>
+  <color name="accent">#0A66E0</color>
+</resources>
