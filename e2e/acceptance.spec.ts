@@ -125,9 +125,7 @@ test('acceptance check 7: a renamed, pinned and extended set is listed first', a
   await expectCopies(page, 4);
   await page.reload();
   await goTo(page, 'History');
-  await expect(sets(page).first()).toContainText(
-    '<img src=x> 夏 {{count}}Pinned · 3 items',
-  );
+  await expect(sets(page).first()).toContainText('<img src=x> 夏 {{count}}Pinned · 3 items');
 });
 
 test("acceptance check 8: deleting a set deletes the app's copies and spares the picked files", async ({

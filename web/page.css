@@ -26,4 +26,5 @@ html.covered body {
 /* As on a phone, a toast never takes a tap meant for what lies under it. */
 [data-sonner-toaster] {
   pointer-events: none;
+  font-family: -apple-system, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif !important;
 }

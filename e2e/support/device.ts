@@ -88,3 +88,23 @@ export async function addShareSheet(page: Page) {
   });
   return shares;
 }
+
+/** `handled` means that the browser will not open the files itself. */
+export function dropFiles(page: Page, files, type = 'drop') {
+  const sent = files.map(({ name, mimeType, buffer }) => ({ name, mimeType, bytes: [...buffer] }));
+  return page.evaluate(
+    ([list, eventType]) => {
+      const data = new DataTransfer();
+      for (const { name, mimeType, bytes } of list) {
+        data.items.add(new File([new Uint8Array(bytes)], name, { type: mimeType }));
+      }
+      const options = { bubbles: true, cancelable: true, dataTransfer: data, clipboardData: data };
+      const event =
+        eventType === 'drop'
+          ? new DragEvent('drop', options)
+          : new ClipboardEvent('paste', options);
+      return document.body.dispatchEvent(event) ? 'ignored' : 'handled';
+    },
+    [sent, type],
+  );
+}

@@ -5,9 +5,10 @@ const sessions = new WeakMap<Page, Promise<CDPSession>>();
 
 /** Real touches, sent as the operating system would send them. */
 export async function touchscreen(page: Page) {
-  if (!sessions.has(page)) sessions.set(page, page.context().newCDPSession(page));
-  const devtools = await sessions.get(page);
-  const send = (type, points: Point[]) =>
+  const session = sessions.get(page) ?? page.context().newCDPSession(page);
+  sessions.set(page, session);
+  const devtools = await session;
+  const send = (type: 'touchStart' | 'touchMove' | 'touchEnd', points: Point[]) =>
     devtools.send('Input.dispatchTouchEvent', {
       type,
       touchPoints: points.map(({ x, y }, id) => ({ x, y, id })),
@@ -20,7 +21,7 @@ export async function touchscreen(page: Page) {
         const part = (a: number, b: number) => a + ((b - a) * step) / steps;
         await send(
           'touchMove',
-          from.map(({ x, y }, at) => ({ x: part(x, to[at].x), y: part(y, to[at].y) })),
+          from.map(({ x, y }, at) => ({ x: part(x, to[at]?.x ?? x), y: part(y, to[at]?.y ?? y) })),
         );
       }
     },
@@ -28,7 +29,7 @@ export async function touchscreen(page: Page) {
 }
 
 export function centreOf(page: Page): Point {
-  const { width, height } = page.viewportSize();
+  const { width, height } = page.viewportSize() ?? { width: 0, height: 0 };
   return { x: width / 2, y: height / 2 };
 }
 

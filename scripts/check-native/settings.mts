@@ -9,7 +9,8 @@ const MANIFEST = 'android/app/src/main/AndroidManifest.xml';
 const APP_PLIST = 'ios/PhotoHandoverLock/Info.plist';
 const SHARE_PLIST = 'ios/ShareExtension/Info.plist';
 const SHARE_ENTITLEMENTS = 'ios/ShareExtension/ShareExtension.entitlements';
-const STORAGE_PERMISSION = /android\.permission\.(\w*(?:STORAGE|MEDIA_(?:IMAGES|VIDEO|AUDIO|VISUAL|LOCATION))\w*)/g;
+const STORAGE_PERMISSION =
+  /android\.permission\.(\w*(?:STORAGE|MEDIA_(?:IMAGES|VIDEO|AUDIO|VISUAL|LOCATION))\w*)/g;
 
 function parseProblems(tree: Tree): string[] {
   const strictXml = new DOMParser({
@@ -17,7 +18,10 @@ function parseProblems(tree: Tree): string[] {
       throw new Error(message);
     },
   });
-  return filesLike(tree, /^(ios|android|modules)\/.*\.(plist|entitlements|xcprivacy|xml|xcscheme)$/).flatMap((file) => {
+  return filesLike(
+    tree,
+    /^(ios|android|modules)\/.*\.(plist|entitlements|xcprivacy|xml|xcscheme)$/,
+  ).flatMap((file) => {
     try {
       strictXml.parseFromString(tree.read(file), 'text/xml');
       if (/\.(plist|entitlements|xcprivacy)$/.test(file)) parse(tree.read(file));
@@ -44,12 +48,20 @@ function identityProblems(tree: Tree): string[] {
     ['android/app/build.gradle', 'appScheme: identity.APP_SCHEME', 1],
   ];
   const defined = captures(tree.read('identity.xcconfig'), /^(\w+) = [\w.]+$/gm);
-  const used = captures([...new Set(uses.map(([file]) => file))].map((file) => tree.read(file)).join(), /(?:\$\(|identity\.)(APP_\w+)/g);
+  const used = captures(
+    [...new Set(uses.map(([file]) => file))].map((file) => tree.read(file)).join(),
+    /(?:\$\(|identity\.)(APP_\w+)/g,
+  );
   const sold = captures(tree.read('ios/Products.storekit'), /"productID": "(\w+)"/g);
   return [
-    ...uses.flatMap(([file, text, times]) => unless(tree.read(file).split(text).length === times + 1, `${file} should have ${text}`)),
+    ...uses.flatMap(([file, text, times]) =>
+      unless(tree.read(file).split(text).length === times + 1, `${file} should have ${text}`),
+    ),
     ...used.flatMap((name) => unless(defined.includes(name), `identity.xcconfig lacks ${name}`)),
-    ...unless(sold.sort().join() === [...productIds].sort().join(), 'The StoreKit products differ from the catalogue'),
+    ...unless(
+      sold.sort().join() === [...productIds].sort().join(),
+      'The StoreKit products differ from the catalogue',
+    ),
   ];
 }
 
@@ -58,19 +70,31 @@ function androidProblems(tree: Tree): string[] {
   const libraries = globSync('node_modules/{,@*/}*/android/src/main/AndroidManifest*.xml');
   const asked = captures(libraries.map((file) => tree.read(file)).join(), STORAGE_PERMISSION);
   const references = filesLike(tree, /^android\/app\/src\/main\/.*\.(xml|kt)$/).flatMap((file) => [
-    ...tree.read(file).matchAll(/(?:"@|>@|\bR\.)(drawable|mipmap|xml|string|color|style)[/.](\w+)/g),
+    ...tree
+      .read(file)
+      .matchAll(/(?:"@|>@|\bR\.)(drawable|mipmap|xml|string|color|style)[/.](\w+)/g),
   ]);
-  const values = filesLike(tree, /\/res\/values\//).map((file) => tree.read(file)).join();
+  const values = filesLike(tree, /\/res\/values\//)
+    .map((file) => tree.read(file))
+    .join();
   return [
-    ...asked.flatMap((name) => unless(manifest.includes(`${name}" tools:node="remove"`), `${name} is not removed`)),
+    ...asked.flatMap((name) =>
+      unless(manifest.includes(`${name}" tools:node="remove"`), `${name} is not removed`),
+    ),
     ...captures(manifest, /android:name="\.(\w+)"/g).flatMap((name) =>
       unless(filesLike(tree, new RegExp(`/${name}\\.kt$`)).length, `There is no class ${name}`),
     ),
     ...references.flatMap(([, kind = '', name = '']) => {
       const isFile = filesLike(tree, new RegExp(`/res/${kind}[\\w-]*/${name}\\.`)).length > 0;
-      return unless(isFile || name.startsWith('abc_') || values.includes(`<${kind} name="${name}"`), `There is no ${kind} ${name}`);
+      return unless(
+        isFile || name.startsWith('abc_') || values.includes(`<${kind} name="${name}"`),
+        `There is no ${kind} ${name}`,
+      );
     }),
-    ...unless(/allowBackup="false"[^>]*dataExtractionRules=/.test(manifest), 'Backups are not excluded'),
+    ...unless(
+      /allowBackup="false"[^>]*dataExtractionRules=/.test(manifest),
+      'Backups are not excluded',
+    ),
   ];
 }
 
@@ -78,7 +102,10 @@ export const settingsChecks: Check[] = [
   {
     name: 'Property lists, entitlements and manifests parse',
     run: parseProblems,
-    mistakes: [[APP_PLIST, '</dict>', ''], [MANIFEST, '</activity>', '']],
+    mistakes: [
+      [APP_PLIST, '</dict>', ''],
+      [MANIFEST, '</activity>', ''],
+    ],
   },
   {
     name: 'They agree on ids, scheme, group and products',

@@ -28,17 +28,34 @@ function problemsIn(tree: Tree): string[] {
   const at = (ids: string[] = []) => ids.flatMap((id) => objects[id] ?? []);
   const targets = parts.filter(({ isa }) => isa === 'PBXNativeTarget');
   const app = targets.find(({ name }) => name === APP);
-  const refsIn = (phases: Part[]) => at(phases.flatMap(({ files = [] }) => files)).map(({ fileRef = '' }) => fileRef);
-  const embedded = refsIn(at(app?.buildPhases).filter(({ dstSubfolderSpec }) => dstSubfolderSpec === 13));
-  const members = filesLike(tree, /^ios\/.*\.(swift|xcprivacy)$/).map((file) => file.slice('ios/'.length));
+  const refsIn = (phases: Part[]) =>
+    at(phases.flatMap(({ files = [] }) => files)).map(({ fileRef = '' }) => fileRef);
+  const embedded = refsIn(
+    at(app?.buildPhases).filter(({ dstSubfolderSpec }) => dstSubfolderSpec === 13),
+  );
+  const members = filesLike(tree, /^ios\/.*\.(swift|xcprivacy)$/).map((file) =>
+    file.slice('ios/'.length),
+  );
   const onDisk = parts.flatMap(({ isa, path: file = '', sourceTree }) =>
-    isa === 'PBXFileReference' && sourceTree === '<group>' && file.includes('/') ? path.join('ios', file) : [],
+    isa === 'PBXFileReference' && sourceTree === '<group>' && file.includes('/')
+      ? path.join('ios', file)
+      : [],
   );
 
   return [
-    ...captures(text, /\b([0-9A-F]{24})\b/g).flatMap((id) => unless(objects[id], `Dangling reference ${id}`)),
-    ...[...onDisk, ...captures(text, /(?:INFOPLIST_FILE|ENTITLEMENTS) = "?([^";]+)/g).map((file) => `ios/${file}`)].flatMap((file) =>
-      unless(tree.files.some((other) => other === file || other.startsWith(`${file}/`)), `${file} does not exist`),
+    ...captures(text, /\b([0-9A-F]{24})\b/g).flatMap((id) =>
+      unless(objects[id], `Dangling reference ${id}`),
+    ),
+    ...[
+      ...onDisk,
+      ...captures(text, /(?:INFOPLIST_FILE|ENTITLEMENTS) = "?([^";]+)/g).map(
+        (file) => `ios/${file}`,
+      ),
+    ].flatMap((file) =>
+      unless(
+        tree.files.some((other) => other === file || other.startsWith(`${file}/`)),
+        `${file} does not exist`,
+      ),
     ),
     ...unless(targets.length === 3, 'There should be the app and two extensions'),
     ...targets.flatMap(({ id, name = '', buildPhases, productReference = '' }) => {
@@ -47,9 +64,15 @@ function problemsIn(tree: Tree): string[] {
       return [
         ...members.flatMap((file) => {
           const belongs = file.startsWith(`${name}/`) || (name === APP && file === ALSO_IN_APP);
-          return unless(built.includes(file) === belongs, `${file} is wrongly ${belongs ? 'missing from' : 'in'} ${name}`);
+          return unless(
+            built.includes(file) === belongs,
+            `${file} is wrongly ${belongs ? 'missing from' : 'in'} ${name}`,
+          );
         }),
-        ...unless(name === APP || (isDependency && embedded.includes(productReference)), `${name} is not embedded`),
+        ...unless(
+          name === APP || (isDependency && embedded.includes(productReference)),
+          `${name} is not embedded`,
+        ),
       ];
     }),
   ];

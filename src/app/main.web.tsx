@@ -7,7 +7,7 @@ boot();
 
 createRoot(document.getElementById('root') as HTMLElement).render(
   <>
-    <Toaster theme="system" position="top-center" offset={64} mobileOffset={{ top: 64 }} />
+    <Toaster theme="system" position="bottom-center" offset={120} mobileOffset={{ bottom: 120 }} />
     <App />
   </>,
 );

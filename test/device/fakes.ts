@@ -78,7 +78,7 @@ export const photos = {
   Thumbnail: picture('thumbnail'),
   LiveClip: picture('clip'),
   prefetch: (ids) => ids.forEach((id) => device.touched.add(id)),
-  retainOnly: () => null,
+  retainOnly: () => undefined,
 };
 
 export const sender = {

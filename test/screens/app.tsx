@@ -5,6 +5,16 @@ import { App } from '../../src/app/App';
 export * from '../device';
 
 jest.mock('react-native-video', () => ({ __esModule: true, default: 'Video' }));
+// The real drawer shows itself through animated props, which Jest does not apply.
+jest.mock('react-native-drawer-layout', () => ({
+  ...jest.requireActual('react-native-drawer-layout'),
+  Drawer: ({ children, renderDrawerContent }) => (
+    <>
+      {children}
+      {renderDrawerContent()}
+    </>
+  ),
+}));
 // Jest lays nothing out, so the lists are told the size of a phone.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const box = (height) => () => ({ x: 0, y: 0, width: 390, height });
