@@ -18,7 +18,7 @@ const phone = (platform) => ({
   resolver: '<rootDir>/test/resolver.js',
   transform: { ...babelFor(platform), '\\.png$': '@react-native/jest-preset/jest/assetFileTransformer.js' },
   transformIgnorePatterns: [
-    'node_modules/(?!@?react-native|@react-navigation|@shopify|@sentry|expo|burnt|lucide|jotai)',
+    'node_modules/(?!@?react-native|@react-navigation|@sentry|expo|burnt|lucide|jotai)',
   ],
   setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup.js'],
   setupFilesAfterEnv: ['<rootDir>/test/setup.js'],

@@ -2,6 +2,7 @@ import { defineConfig } from 'vite';
 import { VitePWA } from 'vite-plugin-pwa';
 import { rnw } from 'vite-plugin-rnw';
 import { contentSecurityPolicy } from './scripts/lib/contentSecurityPolicy.mts';
+import { namedReanimatedImports } from './scripts/lib/namedReanimatedImports.mts';
 
 const icon = (name: string, size: number, purpose = 'any') => ({
   src: `icons/${name}-${size}.png`,
@@ -43,6 +44,7 @@ export default defineConfig({
   envDir: '..',
   envPrefix: 'EXPO_PUBLIC_',
   plugins: [
+    namedReanimatedImports(),
     rnw({ babel: { plugins: [['react-native-worklets/plugin', { omitNativeOnlyData: true }]] } }),
     installable,
     contentSecurityPolicy(),

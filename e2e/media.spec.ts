@@ -11,14 +11,13 @@ import { centreOf, touchscreen } from './support/touch';
 
 const SAMPLE = 8;
 const canvasIn = (locator) => locator.locator('canvas').first();
-const sample = (image, fit = 'fill') =>
-  sharp(image, { autoOrient: true })
-    .flatten({ background: '#B4B4BA' })
-    .resize(SAMPLE, SAMPLE, { fit })
-    .toColourspace('srgb')
-    .removeAlpha()
-    .raw()
-    .toBuffer();
+
+/** In two steps, because a crop at the final size would be a whole sample out. */
+async function sample(image, fit = 'fill') {
+  const flat = sharp(image, { autoOrient: true }).flatten({ background: '#B4B4BA' });
+  const square = await flat.resize(256, 256, { fit }).toColourspace('srgb').png().toBuffer();
+  return sharp(square).resize(SAMPLE, SAMPLE).removeAlpha().raw().toBuffer();
+}
 
 async function drawnIn(locator): Promise<Buffer> {
   await expect(canvasIn(locator)).not.toHaveAttribute('width', '0');
@@ -69,13 +68,24 @@ const stills = sharedManifest().filter(
 for (const { file, width, height } of stills) {
   test(`${file} has the right way up, aspect and colours`, async ({ page }, info) => {
     const original = path.join(sharedPhotos, file);
-    let reference = original;
+    const reference = info.outputPath('reference.png');
+    mkdirSync(info.outputDir, { recursive: true });
+    // CI installs these programs along with pointing at the public files.
     if (file.endsWith('.heic')) {
-      // CI installs heif-convert along with pointing at the public files.
-      mkdirSync(info.outputDir, { recursive: true });
-      reference = info.outputPath('reference.png');
       execFileSync('heif-convert', [original, reference]);
-    }
+      // It has turned the pixels already, and leaves the colour profile behind.
+      execFileSync('exiftool', [
+        '-overwrite_original',
+        '-all=',
+        '-TagsFromFile',
+        original,
+        '-ICC_Profile',
+        reference,
+      ]);
+    } else if (file.startsWith('cmyk')) {
+      // With no profile in the file, sharp would assume a printing press's.
+      execFileSync('ffmpeg', ['-v', 'error', '-i', original, reference]);
+    } else await sharp(original, { autoOrient: true }).png().toFile(reference);
     await expectPicture(page, original, reference, width / height);
     if (!file.startsWith('animated')) return;
     await button(page, 'Done').tap();

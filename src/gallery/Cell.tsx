@@ -1,11 +1,8 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
 import type { ItemId } from '../domain/item';
 import { useItem } from '../platform/library/items';
-import { useColors } from '../ui/theme';
-import { Touchable } from '../ui/Touchable';
 import { labelOf } from './labels';
-import { Tile } from './Tile';
+import { TileButton } from './TileButton';
 
 interface Props {
   id: ItemId;
@@ -30,11 +27,15 @@ export const Cell = memo(function Cell({
   onSelect,
 }: Props) {
   const label = labelOf(useItem(id), isMissing, index, total);
-  const borderColor = useColors().text;
   return (
-    <Touchable testID={testID} aria-label={label} onPress={() => onSelect(id)}>
-      <Tile id={id} size={size} isMissing={isMissing} />
-      {isCurrent && <View style={[StyleSheet.absoluteFill, { borderColor, borderWidth: 2 }]} />}
-    </Touchable>
+    <TileButton
+      testID={testID}
+      id={id}
+      size={size}
+      isMissing={isMissing}
+      ring={isCurrent && 'text'}
+      aria-label={label}
+      onPress={() => onSelect(id)}
+    />
   );
 });

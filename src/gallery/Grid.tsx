@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import { useWindowDimensions, View } from 'react-native';
+import { useMemo } from 'react';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Cell } from './Cell';
 import type { GridProps } from './types';
@@ -13,31 +13,45 @@ export function Grid({ ids, missingIds, currentId, onSelect }: GridProps) {
   const window = useWindowDimensions();
   const width = window.width - left - right;
   const columns = Math.max(LEAST_COLUMNS, Math.round(width / IDEAL_CELL));
-  const pitch = width / columns;
-  // The current item's row goes in the middle of the screen.
-  const rowsAbove = Math.floor(window.height / pitch / 2);
-  const firstIndex = (Math.floor(ids.indexOf(currentId) / columns) - rowsAbove) * columns;
+  const pitch = (width + GAP) / columns;
+  const rowStarts = useMemo(
+    () => Array.from({ length: Math.ceil(ids.length / columns) }, (_, row) => row * columns),
+    [ids.length, columns],
+  );
+  const rowsOnScreen = Math.ceil(window.height / pitch);
+  // The current item's row goes in the middle of the screen, as far as the ends allow.
+  const centring = Math.floor(ids.indexOf(currentId) / columns) - Math.floor(rowsOnScreen / 2);
+  const firstRow = Math.max(0, Math.min(centring, rowStarts.length - rowsOnScreen + 1));
   return (
-    <FlashList
+    <FlatList
       key={columns}
-      data={ids}
-      numColumns={columns}
-      keyExtractor={(id) => id}
-      initialScrollIndex={firstIndex > 0 ? firstIndex : undefined}
-      renderItem={({ item: id, index }) => (
-        <View style={{ padding: GAP / 2 }}>
-          <Cell
-            testID="grid-cell"
-            id={id}
-            index={index}
-            total={ids.length}
-            size={pitch - GAP}
-            isMissing={missingIds.has(id)}
-            isCurrent={false}
-            onSelect={onSelect}
-          />
+      data={rowStarts}
+      keyExtractor={String}
+      getItemLayout={(_, index) => ({ index, length: pitch, offset: index * pitch })}
+      initialScrollIndex={firstRow}
+      initialNumToRender={rowsOnScreen}
+      windowSize={2}
+      renderItem={({ item: start }) => (
+        <View style={[styles.row, { height: pitch }]}>
+          {ids.slice(start, start + columns).map((id, offset) => (
+            <Cell
+              key={id}
+              testID="grid-cell"
+              id={id}
+              index={start + offset}
+              total={ids.length}
+              size={pitch - GAP}
+              isMissing={missingIds.has(id)}
+              isCurrent={false}
+              onSelect={onSelect}
+            />
+          ))}
         </View>
       )}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: GAP },
+});

@@ -10,6 +10,7 @@ import Pin from 'lucide-react-native/icons/pin';
 import PinOff from 'lucide-react-native/icons/pin-off';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Share from 'lucide-react-native/icons/share';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { GuestView } from '../domain/guestView';
 import { t } from '../i18n';
 import * as owner from '../state/guest';
@@ -26,7 +27,13 @@ interface ItemProps extends RowProps {
 }
 
 function Item({ run, isOffered = true, ...row }: ItemProps) {
-  const plus = isOffered ? null : { value: t('menu.plus'), onPress: explainNeedsPlus };
+  const plus = isOffered
+    ? null
+    : {
+        trailing: <Icon glyph={Sparkles} size={18} color="secondaryText" />,
+        accessibilityHint: t('toast.needsPlus.title'),
+        onPress: explainNeedsPlus,
+      };
   return <Row aria-label={row.title} onPress={() => void run()} {...row} {...plus} />;
 }
 
@@ -50,12 +57,7 @@ export function OwnerMenu({ view }: { view: GuestView }) {
       )}
       {!isHeld && (
         <Group>
-          <Item
-            glyph={Share}
-            title={t('menu.share')}
-            value={t('menu.allShown')}
-            run={() => owner.share('all')}
-          />
+          <Item glyph={Share} title={t('menu.share')} run={() => owner.share('all')} />
           <Item
             glyph={ArrowUpDown}
             title={t('menu.reorder')}
@@ -66,7 +68,7 @@ export function OwnerMenu({ view }: { view: GuestView }) {
             glyph={EyeOff}
             title={t('menu.oneAtATime')}
             aria-pressed={isOneAtATime}
-            accessibilityState={{ selected: isOneAtATime }}
+            accessibilityHint={isOneAtATime ? t('menu.isOn') : undefined}
             trailing={isOneAtATime && <Icon glyph={Check} color="accentText" />}
             isOffered={offers.oneAtATime}
             run={() => owner.setOneAtATime(!isOneAtATime)}

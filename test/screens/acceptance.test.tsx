@@ -1,6 +1,22 @@
 import {
-  button, countGridCells, device, emit, endSession, handOver, hasButton, isViewerOpen, openApp, openAppOnPlus,
-  press, pressBack, select, shareIn, shownId, tap, toggle, whenDevice,
+  button,
+  countGridCells,
+  device,
+  emit,
+  endSession,
+  handOver,
+  hasButton,
+  isViewerOpen,
+  openApp,
+  openAppOnPlus,
+  press,
+  pressBack,
+  select,
+  shareIn,
+  shownId,
+  tap,
+  toggle,
+  whenDevice,
 } from './app';
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
@@ -41,7 +57,11 @@ test('acceptance check 3: while locked, Back and End prompt, and a failure keeps
   await whenDevice(pressBack);
   await tap('Owner menu');
   expect(device.promptCount).toBe(2);
-  expect([isViewerOpen(), hasButton('End'), hasButton('End Session')]).toEqual([true, false, false]);
+  expect([isViewerOpen(), hasButton('End'), hasButton('End Session')]).toEqual([
+    true,
+    false,
+    false,
+  ]);
 
   device.authAnswer = 'passed';
   await whenDevice(pressBack);

@@ -4,7 +4,7 @@ import { App } from '../../src/app/App';
 
 export * from '../device';
 
-jest.mock('react-native-video', () => ({ __esModule: true, default: 'Video' }));
+jest.mock('react-native-video', () => ({ __esModule: true, default: 'Video', ViewType: {} }));
 // The real drawer shows itself through animated props, which Jest does not apply.
 jest.mock('react-native-drawer-layout', () => ({
   ...jest.requireActual('react-native-drawer-layout'),
@@ -15,16 +15,6 @@ jest.mock('react-native-drawer-layout', () => ({
     </>
   ),
 }));
-// Jest lays nothing out, so the lists are told the size of a phone.
-jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
-  const box = (height) => () => ({ x: 0, y: 0, width: 390, height });
-  return {
-    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-    measureParentSize: box(844),
-    measureFirstChildLayout: box(844),
-    measureItemLayout: box(100),
-  };
-});
 
 /** Does something to the device, and lets the app react. */
 export const whenDevice = (change) =>

@@ -1,6 +1,18 @@
 import {
-  button, countGridCells, device, emit, handOver, hasButton, isViewerOpen, openApp, openAppOnPlus, pressBack, relaunch,
-  shownId, tap, whenDevice,
+  button,
+  countGridCells,
+  device,
+  emit,
+  handOver,
+  hasButton,
+  isViewerOpen,
+  openApp,
+  openAppOnPlus,
+  pressBack,
+  relaunch,
+  shownId,
+  tap,
+  whenDevice,
 } from './app';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';

@@ -1,6 +1,18 @@
 import {
-  button, device, endSession, handOver, hasButton, openApp, openAppOnPlus, press, relaunch, select, shareIn, tap,
-  toggle, whenDevice,
+  button,
+  device,
+  endSession,
+  handOver,
+  hasButton,
+  openApp,
+  openAppOnPlus,
+  press,
+  relaunch,
+  select,
+  shareIn,
+  tap,
+  toggle,
+  whenDevice,
 } from './app';
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { Platform } from 'react-native';
@@ -48,12 +60,15 @@ test('the Paywall offers a retry, four products and the terms', async () => {
   expect(['Restore', 'Terms', 'Privacy'].map(hasButton)).toEqual([true, true, true]);
 });
 
-test.each(['cancelled', 'refused', 'pending'])('a %s purchase leaves the tier and says so', async (outcome) => {
-  await openApp();
-  device.purchaseOutcome = outcome;
-  await tap('Plan: Free', 'Start Free Trial', 'Close');
-  expect([device.toasts, hasButton('Plan: Free')]).toEqual([[`Purchase ${outcome}`], true]);
-});
+test.each(['cancelled', 'refused', 'pending'])(
+  'a %s purchase leaves the tier and says so',
+  async (outcome) => {
+    await openApp();
+    device.purchaseOutcome = outcome;
+    await tap('Plan: Free', 'Start Free Trial', 'Close');
+    expect([device.toasts, hasButton('Plan: Free')]).toEqual([[`Purchase ${outcome}`], true]);
+  },
+);
 
 test('ads show on Home and Settings for the free plan only, and No Ads allows ten', async () => {
   await openApp();

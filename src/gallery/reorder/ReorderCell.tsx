@@ -12,6 +12,7 @@ import { MIN_TARGET, radius, useColors } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import type { Point } from '../stage/geometry';
 import { Tile } from '../Tile';
+import { TileButton } from '../TileButton';
 import { cornerOf, GAP, type Layout } from './layout';
 
 const SHIFT_MS = 180;
@@ -38,16 +39,14 @@ export function ReorderCell({ id, index, layout, isLifted, isSelected, onPress, 
   } as const;
   return (
     <Animated.View testID="reorder-cell" style={[styles.cell, place]}>
-      <Touchable
+      <TileButton
+        id={id}
+        size={layout.pitch - GAP}
+        ring={isSelected && 'accent'}
         aria-label={t('gallery.move.select', { position })}
         aria-expanded={isSelected}
         onPress={onPress}
-      >
-        <Tile id={id} size={layout.pitch - GAP} />
-        {isSelected && (
-          <View style={[StyleSheet.absoluteFill, styles.ring, { borderColor: colors.accent }]} />
-        )}
-      </Touchable>
+      />
       <Touchable
         aria-label={t('gallery.remove', { position })}
         onPress={onRemove}
@@ -84,7 +83,6 @@ export function LiftedCell({
 const styles = StyleSheet.create({
   cell: { position: 'absolute', left: 0, top: 0, borderRadius: radius.s, overflow: 'hidden' },
   lifted: { boxShadow: '0 6px 18px rgba(0, 0, 0, 0.35)', pointerEvents: 'none' },
-  ring: { borderWidth: 4, borderRadius: radius.s },
   remove: {
     position: 'absolute',
     top: 0,

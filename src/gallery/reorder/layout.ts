@@ -2,7 +2,7 @@ import { clamp, type Point } from '../stage/geometry';
 
 export const GAP = 8;
 const IDEAL_CELL = 125;
-const LEAST_COLUMNS = 3;
+const LEAST_COLUMNS = 2;
 
 export interface Layout {
   columns: number;

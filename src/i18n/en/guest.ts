@@ -34,8 +34,7 @@ export const guest = {
     share: 'Share',
     shareCurrent: 'Share This Photo',
     end: 'End',
-    plus: 'Plus',
-    allShown: 'All shown',
+    isOn: 'On',
   },
   slideshow: {
     start: 'Slideshow',

@@ -1,9 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { useAtomValue } from 'jotai';
 import Clock from 'lucide-react-native/icons/clock';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 import type { HistoryEntry } from '../../domain/history';
 import { t } from '../../i18n';
 import { deleteEntries, historyViewAtom, openHistory, type HistoryView } from '../../state/history';
@@ -50,12 +49,12 @@ function Content({ history }: { history: HistoryView }) {
           <Button label={t('home.choose')} onPress={() => void choosePhotos()} />
         </EmptyState>
       ) : (
-        <FlashList
+        <FlatList
           data={history.entries}
           renderItem={renderItem}
           keyExtractor={keyOf}
           ItemSeparatorComponent={Separator}
-          maintainVisibleContentPosition={{ disabled: true }}
+          windowSize={3}
         />
       )}
     </>

@@ -10,6 +10,8 @@ function keepSpareEntry(): void {
 }
 
 listen(window, 'popstate', () => {
+  // A typed fragment comes this way too, and is not Back.
+  if (location.hash) history.replaceState(SPARE_ENTRY, '', import.meta.env.BASE_URL);
   if (history.state === SPARE_ENTRY) return;
   const listener = backListeners.at(-1);
   if (!listener) {

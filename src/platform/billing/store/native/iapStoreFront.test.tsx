@@ -1,0 +1,77 @@
+import { Platform } from 'react-native';
+import * as iap from 'react-native-iap';
+import { createIapStoreFront } from './iapStoreFront';
+
+// A stand-in built from the library's types: it shows how outcomes are handled, not that a store agrees.
+jest.mock('react-native-iap', () => {
+  const listening = () => jest.fn(() => ({ remove: () => undefined }));
+  return {
+    ErrorCode: {
+      UserCancelled: 'user-cancelled',
+      DeferredPayment: 'deferred-payment',
+      Pending: 'pending',
+      AlreadyOwned: 'already-owned',
+    },
+    initConnection: async () => true,
+    fetchProducts: jest.fn(),
+    getAvailablePurchases: async () => [],
+    isEligibleForIntroOfferIOS: async () => true,
+    requestPurchase: jest.fn(() => new Promise(() => undefined)),
+    finishTransaction: jest.fn(),
+    purchaseUpdatedListener: listening(),
+    purchaseErrorListener: listening(),
+  };
+});
+
+const phases = [
+  { priceAmountMicros: '0', billingPeriod: 'P1W', formattedPrice: 'Free' },
+  { priceAmountMicros: '1990000', billingPeriod: 'P1M', formattedPrice: '1,99 €' },
+];
+const offer = Platform.select({
+  ios: { type: 'introductory', paymentMode: 'free-trial', period: { unit: 'week', value: 1 } },
+  android: { offerTokenAndroid: 'offer', pricingPhasesAndroid: { pricingPhaseList: phases } },
+});
+const product = {
+  id: 'plus_monthly',
+  platform: Platform.OS,
+  type: 'subs',
+  displayPrice: '1,99 €',
+  subscriptionGroupIdIOS: 'group',
+  subscriptionOffers: [offer],
+};
+
+async function buy(listener, event) {
+  const checkout = createIapStoreFront().buy('plus_monthly', 'buyer');
+  await new Promise((resolve) => setTimeout(resolve));
+  listener.mock.calls.at(-1)[0](event);
+  return checkout;
+}
+
+beforeEach(() => iap.fetchProducts.mockResolvedValue([product]));
+
+test("offerings carry the store's own price and the trial", async () => {
+  expect(await createIapStoreFront().getOfferings(['plus_monthly', 'plus_yearly'])).toEqual([
+    { productId: 'plus_monthly', price: '1,99 €', trialDays: 7 },
+  ]);
+});
+
+test('a purchase names the anonymous id, and stays unfinished until told', async () => {
+  const purchase = await buy(iap.purchaseUpdatedListener, {
+    id: '1',
+    productId: 'plus_monthly',
+    purchaseToken: 'proof',
+  });
+  expect(JSON.stringify(iap.requestPurchase.mock.calls.at(-1))).toContain('"buyer"');
+  expect(Object.values(purchase.proof)).toContain('proof');
+  expect(iap.finishTransaction).not.toHaveBeenCalled();
+  await purchase.finish();
+  expect(iap.finishTransaction).toHaveBeenCalledTimes(1);
+});
+
+test.each([
+  ['user-cancelled', 'cancelled'],
+  ['deferred-payment', 'pending'],
+  ['billing-unavailable', 'refused'],
+])('the error %s is %s', async (code, outcome) => {
+  expect(await buy(iap.purchaseErrorListener, { code })).toBe(outcome);
+});

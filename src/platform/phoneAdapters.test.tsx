@@ -1,0 +1,145 @@
+import * as LocalAuthentication from 'expo-local-authentication';
+import { readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { AppState, Linking, Platform } from 'react-native';
+import Share from 'react-native-share';
+import { fixture } from '../../test/fixtures';
+import { authenticator } from './auth';
+import { inbox } from './inbox';
+import { library } from './library';
+import { picker } from './picker';
+import { sender } from './sender';
+import { pathOf, phone, root } from './testing/phone';
+
+jest.mock('../../modules/handover', () => require('./testing/phone'));
+jest.mock('expo-file-system', () => require('./testing/phone').fileSystem);
+jest.mock('expo', () => {
+  const { hash, randomUUID } = require('node:crypto');
+  return { uuid: { v4: randomUUID, v5: (name) => hash('md5', name) } };
+});
+jest.mock('react-native-share', () => ({ open: jest.fn() }));
+jest.mock('expo-local-authentication', () => ({
+  SecurityLevel: { NONE: 0 },
+  getEnrolledLevelAsync: jest.fn(),
+  authenticateAsync: jest.fn(),
+}));
+
+const job = { signal: new AbortController().signal, onProgress: () => undefined };
+const pause = () => new Promise((resolve) => setTimeout(resolve, 5));
+const filesOnDisk = () =>
+  readdirSync(root, { recursive: true, withFileTypes: true })
+    .filter((entry) => entry.isFile())
+    .map(({ name }) => name);
+
+function addAssets(count, file = fixture.located('jpg')) {
+  const uris = Array.from(
+    { length: count },
+    (_, index) => `content://media/${phone.assets.size + index}`,
+  );
+  uris.forEach((uri) => phone.assets.set(uri, file));
+  return uris;
+}
+
+async function arrivalsOf(arrivals) {
+  const heard = [];
+  phone.arrivals = arrivals;
+  const stop = inbox.listen((arrival) => heard.push(arrival));
+  await pause();
+  stop();
+  return heard;
+}
+
+beforeEach(() => {
+  readdirSync(root).forEach((name) => rmSync(`${root}/${name}`, { recursive: true }));
+  Object.assign(phone, { assets: new Map(), grants: new Set(), calls: [] });
+  jest.spyOn(Platform, 'Version', 'get').mockReturnValue(34);
+  for (const source of [AppState, Linking])
+    source.addEventListener = () => ({ remove: () => undefined });
+  Linking.getInitialURL = async () => null;
+});
+afterAll(() => rmSync(root, { recursive: true }));
+
+test('a pick takes the same native calls whatever its size', async () => {
+  const calls = [];
+  for (const count of [5, 100]) {
+    const uris =
+      Platform.OS === 'android'
+        ? addAssets(count)
+        : Array.from({ length: count }, (_, n) => `ph://${n}`);
+    Object.assign(phone, { picks: uris.map((uri) => ({ uri, isVideo: false })), calls: [] });
+    const ids = (await picker.pick({ limit: null, allowsVideo: true })).map(({ id }) => id);
+    await library.keep(ids);
+    expect(ids).toEqual(uris);
+    calls.push(phone.calls);
+  }
+  expect([calls[1], filesOnDisk()]).toEqual([calls[0], []]);
+});
+
+test('near the cap on grants items are copied, keep their ids, and no grant in use is released', async () => {
+  const uris = addAssets(483);
+  await library.keep(uris);
+  expect([phone.grants.size, filesOnDisk().length]).toEqual([480, 3]);
+  phone.assets.delete(uris[482]);
+  expect(await library.describe([uris[482]])).toMatchObject([
+    { id: uris[482], width: 24, problem: null },
+  ]);
+
+  await library.sweep(() => null);
+  expect(phone.grants.size).toBe(480);
+  await library.sweep(() => new Set([uris[0], uris[482]]));
+  expect([[...phone.grants], filesOnDisk().length]).toEqual([[uris[0]], 1]);
+});
+
+test('an item in the cloud is neither read nor missing; a deleted one is missing', async () => {
+  const [inCloud] = addAssets(1, { ...fixture.located('jpg'), isInCloud: true });
+  const items = await library.describe([inCloud, 'content://gone', 'copy:gone']);
+  expect(items.map(({ problem }) => problem)).toEqual([null, 'missing', 'missing']);
+  expect(phone.calls).not.toContain('readBytes');
+});
+
+test('shared-in files become copies under safe names, and a video is known by its content', async () => {
+  const [uri] = addAssets(1, { ...fixture.video(), name: '../../escape' });
+  const [arrival] = await arrivalsOf({ shares: [[uri]] });
+  expect(await arrival.accept()).toEqual([{ id: expect.stringMatching(/^copy:/), isVideo: true }]);
+  expect(filesOnDisk().sort()).toEqual(['escape.mp4', 'poster.jpg']);
+  await pause();
+  await library.sweep(() => new Set());
+  expect(filesOnDisk()).toEqual([]);
+});
+
+test('a dropped share loses its staged files, a malformed one is refused, and an old request is ignored', async () => {
+  writeFileSync(`${root}/staged.jpg`, '');
+  const shares = [[`file://${root}/staged.jpg`], ['https://elsewhere.example/a.jpg']];
+  const heard = await arrivalsOf({ shares, chooseRequestedAt: Date.now() - 3_600_000 });
+  await heard[0].discard();
+  await expect(heard[1].accept()).rejects.toThrow();
+  expect([heard.length, filesOnDisk()]).toEqual([2, []]);
+  expect(await arrivalsOf({ chooseRequestedAt: Date.now() })).toEqual([{ kind: 'choose' }]);
+});
+
+test('two files with one name are both sent, without their location, and swept afterwards', async () => {
+  const uris = addAssets(2);
+  const parcel = await sender.prepare([...uris, 'content://gone'], { keepsLocation: false }, job);
+  await parcel.send();
+  const { urls } = Share.open.mock.calls[0][0];
+  expect(parcel).toMatchObject({ fileCount: 2, leftOutCount: 1, uncleanedCount: 0 });
+  expect(filesOnDisk().sort()).toEqual(['located (2).jpg', 'located.jpg']);
+  const copies = urls.map((url) => readFileSync(pathOf(url)));
+  expect(
+    [...copies, phone.assets.get(uris[0]).buffer].map((bytes) => bytes.includes('Secretville')),
+  ).toEqual([false, false, true]);
+  await sender.sweep();
+  expect(filesOnDisk()).toEqual([]);
+});
+
+test.each([
+  ['user_cancel', 1, 'cancelled'],
+  ['lockout', 1, 'lockedOut'],
+  ['passcode_not_set', 0, 'notSetUp'],
+  ['not_enrolled', 0, 'notSetUp'],
+  ['not_enrolled', 1, 'failed'],
+  ['not_available', 0, 'failed'],
+])('the error %s at security level %d is %s', async (error, level, result) => {
+  LocalAuthentication.authenticateAsync.mockResolvedValue({ success: false, error });
+  LocalAuthentication.getEnrolledLevelAsync.mockResolvedValue(level);
+  expect(await authenticator.authenticate('Why', job.signal)).toBe(result);
+});
