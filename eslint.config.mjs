@@ -19,7 +19,7 @@ const boundary = (folders, patterns, message) => ({
 const ownerOnly = ['/owner/', '/app/', '/history', '/platform/(picker|ads|inbox|storage|billing)'];
 
 export default defineConfig(
-  globalIgnores(['**/dist/', '.cache/', 'test-results/', 'ios/', 'android/']),
+  globalIgnores(['**/dist/', '.cache/', 'test-results/', 'server/data/', 'ios/', 'android/']),
   js.configs.recommended,
   {
     files: ['**/*.{js,mjs,cjs}'],

@@ -16,7 +16,10 @@ const phone = (platform) => ({
   testMatch: ['**/*.test.tsx'],
   haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
   resolver: '<rootDir>/test/resolver.js',
-  transform: { ...babelFor(platform), '\\.png$': '@react-native/jest-preset/jest/assetFileTransformer.js' },
+  transform: {
+    ...babelFor(platform),
+    '\\.png$': '@react-native/jest-preset/jest/assetFileTransformer.js',
+  },
   transformIgnorePatterns: [
     'node_modules/(?!@?react-native|@react-navigation|@sentry|expo|burnt|lucide|jotai)',
   ],

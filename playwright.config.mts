@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { chromiumPath } from './scripts/lib/chromium.mjs';
+import { chromiumPath } from './scripts/lib/programs.mjs';
 
 const port = process.env.E2E_PORT ?? '4319';
 // WebAuthn accepts `localhost` and refuses 127.0.0.1.

@@ -1,10 +1,11 @@
-import { execFileSync, spawnSync } from 'node:child_process';
+import { execFileSync } from 'node:child_process';
 import { existsSync, mkdirSync, writeFileSync } from 'node:fs';
 import { homedir } from 'node:os';
 import path from 'node:path';
+import { onPath } from '../lib/programs.mjs';
 
 const cache = path.join(homedir(), '.cache/photo-handover-lock');
-const isOnPath = (program: string) => spawnSync('sh', ['-c', `command -v ${program}`]).status === 0;
+const isOnPath = (program: string) => onPath([program]) !== undefined;
 
 function installOnce(folder: string, script: string): void {
   const stamp = path.join(folder, '.installed');

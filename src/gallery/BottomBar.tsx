@@ -1,6 +1,6 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useDeferredValue, type PropsWithChildren } from 'react';
+import { type PropsWithChildren } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../i18n';
@@ -23,8 +23,6 @@ export function BottomBar({ hasPrevious, hasNext, onTurn, children, ...strip }: 
     useWindowDimensions().width - left - right - 2 * space.m,
   );
   const stripWidth = width - 2 * (MIN_TARGET + space.s);
-  // The first frame is the photo's.
-  const isStripDue = useDeferredValue(true, false);
   return (
     <View style={[styles.bar, { left, right, bottom }]}>
       {children}
@@ -37,7 +35,7 @@ export function BottomBar({ hasPrevious, hasNext, onTurn, children, ...strip }: 
             disabled={!hasPrevious}
             onPress={() => onTurn(-1)}
           />
-          {isStripDue && <Strip {...strip} width={stripWidth} />}
+          <Strip {...strip} width={stripWidth} />
           <IconButton
             tone="overlay"
             glyph={ChevronRight}

@@ -1,5 +1,5 @@
 import CircleDot from 'lucide-react-native/icons/circle-dot';
-import { useEffect, useMemo, useState } from 'react';
+import { useDeferredValue, useEffect, useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import type { ItemId } from '../domain/item';
@@ -68,6 +68,9 @@ export function Gallery(props: GalleryProps) {
     );
   }, [pages, index, viewport]);
 
+  // The first frame is the photo's alone; its neighbours and controls follow.
+  const isPastFirstFrame = useDeferredValue(true, false);
+  const slots = isPastFirstFrame ? [index - 1, index, index + 1] : [index];
   const turn = (step: number) => stage.turnBy(step, 0);
   const label = labelOf(item, isMissing, ids.indexOf(currentId), ids.length);
   const currentPage: ViewProps = {
@@ -89,7 +92,7 @@ export function Gallery(props: GalleryProps) {
     <View style={styles.gallery}>
       <GestureDetector gesture={gesture}>
         <View collapsable={false} style={styles.gallery}>
-          {[index - 1, index, index + 1].map((slot) => {
+          {slots.map((slot) => {
             const id = pages[slot];
             const place = { slot, motion, viewport };
             if (id === undefined)
@@ -133,29 +136,31 @@ export function Gallery(props: GalleryProps) {
         </View>
       </GestureDetector>
       <UnseenText aria-live="polite">{label}</UnseenText>
-      <Fade isShown={props.showsControls}>
-        <BottomBar
-          ids={ids}
-          missingIds={missingIds}
-          currentId={currentId}
-          onSelect={onSelect}
-          hasPrevious={index > 0}
-          hasNext={index < lastSlot}
-          onTurn={turn}
-        >
-          {isVideo && <VideoControls playback={playback} />}
-          {isLive && (
-            <Button
-              tone="overlay"
-              size="small"
-              glyph={CircleDot}
-              label={t('gallery.live')}
-              aria-label={t('gallery.playLive')}
-              onPress={() => setLiveId(currentId)}
-            />
-          )}
-        </BottomBar>
-      </Fade>
+      {isPastFirstFrame && (
+        <Fade isShown={props.showsControls}>
+          <BottomBar
+            ids={ids}
+            missingIds={missingIds}
+            currentId={currentId}
+            onSelect={onSelect}
+            hasPrevious={index > 0}
+            hasNext={index < lastSlot}
+            onTurn={turn}
+          >
+            {isVideo && <VideoControls playback={playback} />}
+            {isLive && (
+              <Button
+                tone="overlay"
+                size="small"
+                glyph={CircleDot}
+                label={t('gallery.live')}
+                aria-label={t('gallery.playLive')}
+                onPress={() => setLiveId(currentId)}
+              />
+            )}
+          </BottomBar>
+        </Fade>
+      )}
     </View>
   );
 }

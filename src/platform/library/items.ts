@@ -14,16 +14,22 @@ function publish(item: Item): void {
   });
 }
 
-async function describeBatch(): Promise<void> {
-  const ids = batch;
-  batch = [];
+async function describe(ids: ItemId[]): Promise<void> {
+  if (ids.length === 0) return;
   const items = await library
     .describe(ids)
     .catch(() => ids.map((id) => itemWithProblem(id, 'damaged')));
   items.filter(({ id }) => requested.has(id)).forEach(publish);
 }
 
-/** The cells of one render share one call to the library. */
+/** The first asked for is the most urgent, so it does not wait for the others. */
+function describeBatch(): void {
+  void describe(batch.slice(0, 1));
+  void describe(batch.slice(1));
+  batch = [];
+}
+
+/** The cells of one render share their calls to the library. */
 function request(id: ItemId): void {
   if (requested.has(id)) return;
   requested.add(id);

@@ -8,7 +8,7 @@ export interface Copy {
 }
 
 /** The first photo gets the disk and the processor to itself. */
-const HEAD_START_MS = 150;
+const HEAD_START_MS = 250;
 
 const stored = createStore('copies-v1', 'copies');
 /** Picked in this tab and not yet stored. */

@@ -64,14 +64,16 @@ async function findMovies(files: readonly File[]) {
 export async function adoptFiles(files: readonly File[]): Promise<PickedItem[]> {
   const { videos, clips } = await findMovies(files);
   const paired = new Set(clips.values());
+  const items = files.filter((file) => !paired.has(file));
+  // Read now, so that the first photo starts decoding before any screen renders.
+  const firstProbe = items[0] && (await probeFile(sourceOf(items[0])));
   const batch = crypto
     .getRandomValues(new BigUint64Array(1))
     .reduce((_, value) => value.toString(36), '');
-  return files
-    .filter((file) => !paired.has(file))
-    .map((file, index) => {
-      const id = `${batch}.${index.toString(36)}`;
-      hold(id, { file, clip: clips.get(file) ?? null });
-      return { id, isVideo: videos.has(file) };
-    });
+  return items.map((file, index) => {
+    const id = `${batch}.${index.toString(36)}`;
+    if (index === 0 && firstProbe) probes.set(id, Promise.resolve(firstProbe));
+    hold(id, { file, clip: clips.get(file) ?? null });
+    return { id, isVideo: videos.has(file) };
+  });
 }

@@ -21,8 +21,9 @@ interface Entry extends Picture {
 }
 
 export const URGENT = 0;
-/** Thumbnails that scrolled away are kept up to this many pixels (16 MB). Nothing else is. */
-const SPARE_THUMBNAIL_PIXELS = 4e6;
+/** Thumbnails that scrolled away are kept up to this many pixels (8 MB). Nothing else is. */
+const SPARE_THUMBNAIL_PIXELS = 2e6;
+const PRESENT_MS = 30;
 
 /** In order of last use. */
 const entries = new Map<string, Entry>();
@@ -42,7 +43,6 @@ async function run(entry: Entry): Promise<void> {
   entry.state = 'decoding';
   decoding.add(entry);
   const result = await decode(entry.id, entry.cut, entry.kind === 'thumbnail').catch(() => null);
-  decoding.delete(entry);
   const isStillWanted = [...entries.values()].includes(entry);
   if (result instanceof ImageBitmap && isStillWanted) {
     entry.state = result;
@@ -53,6 +53,9 @@ async function run(entry: Entry): Promise<void> {
     // A zoom that runs out of memory still has the page under it.
     else if (result && entry.kind !== 'detail') reportProblem(entry.id, result);
   }
+  // The others wait until this one has reached the screen.
+  if (rankOf(entry) === URGENT) await new Promise((resolve) => setTimeout(resolve, PRESENT_MS));
+  decoding.delete(entry);
   tidySoon();
 }
 

@@ -15,7 +15,7 @@ async function decodeWhole(job: DecodeJob): Promise<Source> {
       return (await import('./heic')).decodeHeic(job);
     },
   );
-  return { image, width: image.width, height: image.height, orientation: 1 };
+  return { image, orientation: 1 };
 }
 
 async function decode(job: DecodeJob): Promise<Decoded> {

@@ -32,8 +32,10 @@ export async function decodeJpeg(job: DecodeJob): Promise<Source> {
     desiredHeight: Math.ceil(stored.height * scale),
   });
   try {
-    const { image } = await decoder.decode();
-    return { image, width: image.displayWidth, height: image.displayHeight, orientation };
+    const { image: frame } = await decoder.decode();
+    // Drawn directly, each frame would stay behind in Chromium's image cache.
+    const image = await createImageBitmap(frame).finally(() => frame.close());
+    return { image, orientation };
   } finally {
     decoder.close();
   }

@@ -27,7 +27,7 @@ export function paint(source: Source, { cut, facts, colorSpace }: DecodeJob): Im
     context.fillRect(0, 0, width, height);
   }
   const shrinkage = Math.sqrt(
-    (source.width * region.width * source.height * region.height) / (width * height),
+    (source.image.width * region.width * source.image.height * region.height) / (width * height),
   );
   // Up to twofold, the cheapest filter already reads every pixel.
   context.imageSmoothingQuality = shrinkage > 2 ? 'medium' : 'low';

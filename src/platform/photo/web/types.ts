@@ -19,7 +19,7 @@ export interface DecodeJob {
 export type Decoded = ImageBitmap | ItemProblem;
 
 /** A whole decoded picture, still to be turned by its EXIF orientation. */
-export interface Source extends Size {
-  image: ImageBitmap | VideoFrame;
+export interface Source {
+  image: ImageBitmap;
   orientation: number;
 }

@@ -22,7 +22,7 @@ export async function decodeVideoFrame(id: ItemId, job: DecodeJob): Promise<Deco
     // Without the picture's codec a browser may still play the sound.
     if (video.videoWidth === 0) return 'unsupported';
     const image = await createImageBitmap(video);
-    return paint({ image, width: image.width, height: image.height, orientation: 1 }, job);
+    return paint({ image, orientation: 1 }, job);
   } finally {
     video.removeAttribute('src');
     video.load();
