@@ -65,7 +65,7 @@ export default defineConfig(
   ),
   boundary(
     ['gallery', 'ui'],
-    [...ownerOnly, '^jotai', '/state/', '/guest/', '/domain/(?!item$)'],
+    [...ownerOnly, '^jotai', '/state/', '/guest/', '/domain/(?!(item|order)$)'],
     'These components take props and know nothing of sessions.',
   ),
 );

@@ -1,5 +1,13 @@
 import { expect, test } from '@playwright/test';
-import { button, fromOwnerMenu, handOver, openApp, pick, viewerPage } from './support/app';
+import {
+  button,
+  fromOwnerMenu,
+  handOver,
+  openApp,
+  pick,
+  startTrial,
+  viewerPage,
+} from './support/app';
 import { expectShown, photosOf } from './support/colours';
 import { centreOf, doubleTap, drag, pinch, swipe } from './support/touch';
 
@@ -121,4 +129,24 @@ test('Setup reorders by a held drag or by buttons, and removes', async ({ page }
     await expectShown(page, colour);
     await page.keyboard.press('ArrowRight');
   }
+});
+
+test('with 300 items a drag scrolls, only what is near is mounted, and the grid opens at the current one', async ({
+  page,
+}) => {
+  const [red, green] = await photosOf('red', 'green');
+  await openApp(page);
+  await startTrial(page);
+  await pick(page, [green, ...Array(299).fill(red)]);
+  const { x, y: top } = await button(page, 'Move photo 1').boundingBox();
+  const from = { x: x + 40, y: top + 70 };
+  await drag(page, [from], [{ x: from.x, y: 750 }], { holdMs: 600, restMs: 1200 });
+  await expect(button(page, 'Move photo 1')).toHaveCount(0);
+  expect(await page.getByTestId('reorder-cell').count()).toBeLessThan(40);
+  await button(page, 'Hand Over').tap();
+  await expectShown(page, 'red');
+  await page.keyboard.press('End');
+  await button(page, 'Grid').tap();
+  await expect(button(page, 'Photo 300 of 300')).toBeInViewport();
+  expect(await page.getByTestId('grid-cell').count()).toBeLessThan(100);
 });

@@ -28,6 +28,7 @@ function fileHolding<T>(description: string, read: (contents: Buffer) => T) {
           input: path,
           message: `must name a readable ${description}`,
         });
+        // eslint-disable-next-line @typescript-eslint/no-unsafe-never -- zod's way to end a failed transform
         return z.NEVER;
       }
     }),

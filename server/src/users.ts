@@ -58,10 +58,11 @@ export function createUsers(db: Database) {
         await trx
           .deleteFrom('purchases')
           .where('id', 'in', owned.where('user_id', '=', userId))
-          .where(({ not, exists, selectFrom }) =>
-            not(
-              exists(
-                selectFrom('ownerships')
+          .where((where) =>
+            where.not(
+              where.exists(
+                where
+                  .selectFrom('ownerships')
                   .select('user_id')
                   .whereRef('purchase_id', '=', 'purchases.id')
                   .where('user_id', '<>', userId),

@@ -53,7 +53,7 @@ const needsGrant: Record<Deed, 'never' | 'whileLocked' | 'always'> = {
   lock: 'always',
 };
 
-export function isGranted({ session }: Handover, grant: Grant | null): boolean {
+function isGranted({ session }: Handover, grant: Grant | null): boolean {
   return grant?.sessionId === (session?.id ?? null);
 }
 

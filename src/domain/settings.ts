@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 
-export const slideshowPaces = [3, 5, 10] as const;
+const slideshowPaces = [3, 5, 10] as const;
 export type SlideshowPace = (typeof slideshowPaces)[number];
 
 export const settingsSchema = z.object({

@@ -71,8 +71,3 @@ export function createNamer(): (file: OutgoingFile) => string {
     return name;
   };
 }
-
-/** One name for each file, in the same order. */
-export function outgoingNames(files: readonly OutgoingFile[]): string[] {
-  return files.map(createNamer());
-}

@@ -5,9 +5,10 @@ import { fixture, sharedManifest, sharedPhotos } from '../../test/fixtures';
 import { readHeifColour } from './colour';
 import { readContentId } from './livePhoto';
 import { findLocationPatches } from './location';
-import { outgoingNames } from './outgoingNames';
+import { createNamer } from './outgoingNames';
 import { probe, sourceOf } from './testing/buffers';
 
+const outgoingNames = (files) => files.map(createNamer());
 const kinds = ['jpg', 'heic', 'png', 'webp', 'gif', 'tif', 'mp4', 'webm'] as const;
 
 test.each(kinds)('a %s file is known by its content', async (kind) => {

@@ -54,6 +54,9 @@ export function ReorderGrid({ ids, onMove, onRemove, header }: ReorderGridProps)
   const order = drag && liftedId ? moveTo(ids, liftedId, drag.to) : ids;
   const first = Math.max(0, topRow - SPARE_ROWS) * columns;
   const last = (topRow + Math.ceil(box.height / pitch) + SPARE_ROWS) * columns;
+  // The lifted cell keeps its place in the tree: a browser ends a touch whose target is moved.
+  const mountedIds = [...new Set([...order.slice(first, last), ...(liftedId ? [liftedId] : [])])];
+  if (drag) mountedIds.sort((a, b) => ids.indexOf(a) - ids.indexOf(b));
   const selectedIndex = selectedId === null ? -1 : ids.indexOf(selectedId);
 
   return (
@@ -76,11 +79,11 @@ export function ReorderGrid({ ids, onMove, onRemove, header }: ReorderGridProps)
         </View>
         <GestureDetector gesture={gesture} touchAction="pan-y">
           <View collapsable={false} style={[styles.cells, { height: heightOf(layout) + FOOT }]}>
-            {order.slice(first, last).map((id, offset) => (
+            {mountedIds.map((id) => (
               <ReorderCell
                 key={id}
                 id={id}
-                index={first + offset}
+                index={order.indexOf(id)}
                 layout={layout}
                 isLifted={id === liftedId}
                 isSelected={id === selectedId}

@@ -26,7 +26,7 @@ export function Strip({
     const isNear = centred.current !== null && Math.abs(centred.current - current) <= STEP;
     centred.current = current;
     scroller.current?.scrollTo({ x: current * PITCH, animated: isNear && !isMotionReduced });
-  }, [current, width]);
+  }, [current, width, isMotionReduced]);
 
   const margin = (width - MIN_TARGET) / 2;
   const reach = Math.ceil(margin / PITCH) + STEP / 2 + 1;

@@ -29,7 +29,7 @@ function OwnerDrawer() {
         headerShown: false,
         drawerType: 'front',
         drawerStyle: { width: 300, backgroundColor: colors.raised },
-        overlayColor: colors.scrim,
+        overlayStyle: { backgroundColor: colors.scrim },
         overlayAccessibilityLabel: t('drawer.close'),
       }}
     >

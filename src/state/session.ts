@@ -4,6 +4,7 @@ import { startSession, type Session } from '../domain/session';
 import { containment } from '../platform/containment';
 import { monitoring } from '../platform/monitoring';
 import { randomUuid } from '../platform/random';
+import { dismissToasts } from '../platform/toast';
 import { keepItems, sweepCopies } from './copies';
 import { saveToHistory, wipeHistoryIfDue } from './historyUpkeep';
 import { goTo } from './position';
@@ -25,6 +26,8 @@ export function beginSession(draft: Draft, isLocked: boolean): boolean {
     return false;
   }
   records.draft.remove();
+  // What the owner was told is not for the guest.
+  dismissToasts();
   keepItems(session.itemIds);
   if (isLocked) engageContainment();
   return true;

@@ -4,6 +4,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from './Text';
 import { MAX_CONTENT_WIDTH, MIN_TARGET, space, useColors } from './theme';
 
+/** Room for a one-word button, so that the title is cut short rather than covered. */
+const SIDE_WIDTH = 84;
+
 interface Props extends PropsWithChildren {
   title: string;
   start?: ReactNode;
@@ -53,7 +56,7 @@ const styles = StyleSheet.create({
   side: {
     flexGrow: 1,
     flexBasis: 0,
-    minWidth: MIN_TARGET,
+    minWidth: SIDE_WIDTH,
     minHeight: MIN_TARGET,
     flexDirection: 'row',
   },

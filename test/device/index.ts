@@ -23,6 +23,7 @@ jest.mock('../../src/platform/monitoring', () => ({
   monitoring: { start: () => null, report: () => null },
 }));
 jest.mock('../../src/platform/toast', () => ({
+  dismissToasts: () => undefined,
   toast: ({ title }) => require('./device').device.toasts.push(title),
 }));
 

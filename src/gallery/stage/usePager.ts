@@ -39,7 +39,7 @@ export function usePager({ pages, currentId, hasHiddenNext, layoutKey, ...parent
     const before = shown.current;
     shown.current = { currentId, layoutKey };
     // Further turns are on their way from the UI thread, and will bring the parent along.
-    if (stage.turnCount.get() !== heardTurns) return;
+    if (stage.turnCount.get() > heardTurns) return;
     const slot = stage.slot.get();
     const isSameLayout = before.layoutKey === layoutKey;
     const isNeighbour = Math.abs(slot - index) === 1 && before.currentId !== currentId;

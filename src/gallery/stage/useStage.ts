@@ -72,10 +72,12 @@ export function useStage({ firstSlot, lastSlot, onTurn, onZoom }: Options) {
   const turnBy = (step: number, velocity: number) => {
     'worklet';
     const from = slot.get();
-    slideTo(clamp(from + step, 0, lastSlot), velocity);
-    if (slot.get() === from) return;
+    // Not read back: called from the JavaScript thread, a write lands later.
+    const to = clamp(from + step, 0, lastSlot);
+    slideTo(to, velocity);
+    if (to === from) return;
     turnCount.set(turnCount.get() + 1);
-    scheduleOnRN(onTurn, slot.get());
+    scheduleOnRN(onTurn, to);
   };
   const jumpTo = (target: number) => {
     'worklet';

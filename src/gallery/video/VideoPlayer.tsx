@@ -22,7 +22,7 @@ export function VideoPlayer({ id, playback, isActive, loops, onEnd }: Props) {
   const isMuted = usePlayback(playback, 'isMuted');
   useEffect(() => {
     playback.attach(player.current);
-    const element = player.current?.nativeHtmlVideoRef?.current as object | null | undefined;
+    const element: unknown = player.current?.nativeHtmlVideoRef?.current;
     if (element)
       Object.assign(element, { disablePictureInPicture: true, disableRemotePlayback: true });
     if (uri === null) reportProblem(id, 'missing');
@@ -53,7 +53,9 @@ export function VideoPlayer({ id, playback, isActive, loops, onEnd }: Props) {
           if (naturalSize.width === 0) giveUp();
           else playback.update({ duration });
         }}
-        onProgress={({ currentTime }) => playback.update({ seconds: currentTime })}
+        onProgress={({ currentTime }: { currentTime: number }) =>
+          playback.update({ seconds: currentTime })
+        }
         onPlaybackStateChanged={({ isPlaying }) => playback.update({ isPlaying })}
         onEnd={() => {
           if (loops) return;

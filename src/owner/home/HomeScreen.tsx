@@ -1,7 +1,7 @@
 import { useAtomValue } from 'jotai';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Images from 'lucide-react-native/icons/images';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { HistoryEntry } from '../../domain/history';
 import { plans } from '../../domain/plans';
 import { t } from '../../i18n';
@@ -23,6 +23,7 @@ import { HomeNotices } from './HomeNotices';
 import { Illustration } from './Illustration';
 
 const SETS_PER_GROUP = 5;
+const LEAST_HEIGHT_FOR_PICTURE = 560;
 
 function Sets({ title, entries }: { title: string; entries: HistoryEntry[] }) {
   if (entries.length === 0) return null;
@@ -40,6 +41,7 @@ export function HomeScreen() {
   const history = useAtomValue(historyViewAtom);
   const entries = history.access === 'open' ? history.entries : [];
   const limit = plans[plan.tier].pickLimit;
+  const hasRoom = useWindowDimensions().height >= LEAST_HEIGHT_FOR_PICTURE;
   const badge = (
     <Button
       tone="tinted"
@@ -68,7 +70,7 @@ export function HomeScreen() {
       <HomeNotices />
       {entries.length === 0 && (
         <View style={styles.hero}>
-          <Illustration />
+          {hasRoom && <Illustration />}
           <Heading isLarge title={t('home.headline')} message={t('home.pitch')} />
         </View>
       )}

@@ -17,7 +17,7 @@ export function Illustration() {
         {pictures.map(({ place, inks: [sky, sun, far, near] }) => (
           <G key={place} transform={place}>
             <Rect width={110} height={144} rx={10} fill="#FFFFFF" stroke={colors.separator} />
-            <Rect x={6} y={6} width={98} height={132} rx={2} fill={sky} />
+            <Rect transform="translate(6 6)" width={98} height={132} rx={2} fill={sky} />
             <Circle cx={72} cy={42} r={13} fill={sun} />
             <Path d="M6 100 38 62l30 36 14-14 22 24v30H6z" fill={far} />
             <Path d="M6 120q28-22 54-6t44-2v26H6z" fill={near} />
@@ -37,7 +37,7 @@ export function Illustration() {
           stroke={colors.onAccent}
           strokeWidth={3}
         />
-        <Rect x={129} y={151} width={22} height={16} rx={4} fill={colors.onAccent} />
+        <Rect transform="translate(129 151)" width={22} height={16} rx={4} fill={colors.onAccent} />
       </Svg>
     </View>
   );

@@ -18,6 +18,9 @@ const LEADS_TO_OTHER_PHOTOS = [
 /** An Android receiver reads after the sheet has closed, so these wait for the next sweep. */
 const sentFolders: Directory[] = [];
 
+const deleteAll = (entries: (Directory | File)[]) =>
+  Promise.resolve().then(() => entries.forEach(deleteIfPresent));
+
 /** In place, in the app's own copy. Resolves to whether the file could be cleaned. */
 async function clean(file: File, options: { keepsLocation: boolean }): Promise<boolean> {
   const patches = await findLocationPatches(sourceOf(file.uri, file.size), options);
@@ -55,7 +58,7 @@ export const sender: Sender = {
   async prepare(ids, options, { signal, onProgress }) {
     const folder = newTemporaryFolder();
     sentFolders.push(folder);
-    const discard = () => Promise.resolve(deleteIfPresent(folder));
+    const discard = () => deleteAll([folder]);
     const nameOf = createNamer();
     const urls: string[] = [];
     const kinds = new Set<string>();
@@ -82,6 +85,5 @@ export const sender: Sender = {
     };
   },
   dismiss: () => void Handover.dismissSystemUi(),
-  sweep: () =>
-    Promise.resolve([...leftovers.splice(0), ...sentFolders.splice(0)].forEach(deleteIfPresent)),
+  sweep: () => deleteAll([...leftovers.splice(0), ...sentFolders.splice(0)]),
 };

@@ -16,3 +16,8 @@ export function toast({ title, message }: Toast): void {
     duration: 4,
   });
 }
+
+/** Only the browser's toasts can be taken back. */
+export function dismissToasts(): void {
+  if (Platform.OS === 'web') burnt.dismissAllAlerts();
+}

@@ -10,10 +10,10 @@ let keeping: Promise<unknown> = Promise.resolve();
 
 async function secure(ids: readonly ItemId[]): Promise<'kept' | 'storageFull'> {
   const granted = new Set(await Handover.listGrants());
-  const loose = ids.filter((id) => !granted.has(id) && !copyOf(id));
+  const loose = ids.filter((id) => !granted.has(id));
   const room = Math.max(0, budget() - granted.size);
   const refused = await Handover.takeGrants(loose.slice(0, room));
-  const toCopy = [...refused, ...loose.slice(room)];
+  const toCopy = [...refused, ...loose.slice(room)].filter((id) => !copyOf(id));
   const gone = new Set(await Handover.findMissing(toCopy));
   let result: 'kept' | 'storageFull' = 'kept';
   for (const id of toCopy) {

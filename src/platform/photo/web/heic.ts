@@ -33,7 +33,10 @@ export async function decodeHeic({ file, isThumbnail }: DecodeJob): Promise<Imag
     const isFaithful = Math.abs(aspectOf(small) / aspectOf(picture) - 1) < ASPECT_TOLERANCE;
     const image = isFaithful ? small : picture;
     const colorSpace = isDisplayP3 ? 'display-p3' : 'srgb';
-    const target = new ImageData(image.get_width(), image.get_height(), { colorSpace });
+    const [width, height] = [image.get_width(), image.get_height()];
+    // Firefox has no colour spaces here, and throws on the shorter form of this call.
+    const data = new Uint8ClampedArray(width * height * 4);
+    const target = new ImageData(data, width, height, { colorSpace });
     const pixels = await new Promise<ImageData | null>((resolve) => image.display(target, resolve));
     if (!pixels) throw new Error('The HEIC file does not decode.');
     return await createImageBitmap(pixels);
