@@ -75,7 +75,7 @@ const canBeStill = ({ facts }: PickedFile) =>
 const baseName = ({ name }: PickedFile) => splitName(name).stem.toLowerCase();
 
 /** Identifiers decide where both files have one. Exports often strip them and keep the names. */
-export function isLivePair(still: PickedFile, movie: PickedFile): boolean {
+function isLivePair(still: PickedFile, movie: PickedFile): boolean {
   if (!canBeStill(still) || !movie.facts.isVideo) return false;
   if (still.contentId && movie.contentId) return still.contentId === movie.contentId;
   const isShort = (movie.facts.durationSec ?? Infinity) <= MAX_UNMARKED_CLIP_SEC;

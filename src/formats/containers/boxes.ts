@@ -10,8 +10,6 @@ export interface Box {
   body: ByteRange;
 }
 
-export const spanOf = (box: Box): ByteRange => between(box.offset, endOf(box.body));
-
 /** Stops at the first thing that is not a whole box. `cutType` names a box that overran the range. */
 export async function scanBoxes(
   reader: Reader,

@@ -15,7 +15,7 @@ export const MARKER = {
 
 export const JPEG_SIGNATURE = '\xff\xd8\xff';
 export const EXIF_LABEL = 'Exif\0';
-export const XMP_LABEL = 'http://ns.adobe.com/xap/1.0/\0';
+const XMP_LABEL = 'http://ns.adobe.com/xap/1.0/\0';
 
 export interface Segment {
   marker: number;

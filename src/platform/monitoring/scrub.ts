@@ -25,7 +25,7 @@ function scrubException({ type = '', mechanism, stacktrace }: Exception): Except
  * Builds a new event from a short list of safe fields. No pattern could find every file or set
  * name in free text, so messages never leave: the error's type and its stack say where to look.
  */
-export function scrub(event: ErrorEvent): ErrorEvent | null {
+function scrub(event: ErrorEvent): ErrorEvent | null {
   const exceptions = event.exception?.values;
   if (!exceptions) return null;
   const { event_id, timestamp, level, platform, release, environment } = event;
