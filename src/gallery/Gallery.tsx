@@ -1,6 +1,13 @@
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import { useDeferredValue, useEffect, useMemo, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
+import {
+  AccessibilityInfo,
+  Platform,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ViewProps,
+} from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import type { ItemId } from '../domain/item';
 import { t } from '../i18n';
@@ -73,6 +80,10 @@ export function Gallery(props: GalleryProps) {
   const slots = isPastFirstFrame ? [index - 1, index, index + 1] : [index];
   const turn = (step: number) => stage.turnBy(step, 0);
   const label = labelOf(item, isMissing, ids.indexOf(currentId), ids.length);
+  useEffect(() => {
+    // The live region below serves Android and the browser; iOS has none.
+    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(label);
+  }, [label]);
   const currentPage: ViewProps = {
     testID: 'viewer-page',
     accessible: true,

@@ -126,6 +126,12 @@ export const appRoutes: FastifyPluginCallbackZod<Services> = (app, services, don
     // The hot path. Its answer is built field by field, typed by the contract, and checked by the app.
     serializerCompiler: () => JSON.stringify,
     childLoggerFactory: (logger) => logger,
+    // The CORS plugin would work out this same header afresh for every read.
+    config: { cors: false },
+    onRequest(_request, reply, next) {
+      void reply.header('access-control-allow-origin', '*');
+      next();
+    },
     async handler(request, reply) {
       const { query } = request;
       const answer = await purchases.readEntitlement(identityOf(request), query);

@@ -1,7 +1,7 @@
 import { LogController, type FastifyReply, type FastifyRequest } from 'fastify';
 import { paths } from '../../../contract/api';
 
-const routinePaths = new Set<string | undefined>([paths.entitlement, paths.health]);
+const routinePaths = [paths.entitlement, paths.health];
 
 /** One line for each request, with the route's pattern: no address, header, query or body. */
 export class RequestLog extends LogController {
@@ -10,10 +10,11 @@ export class RequestLog extends LogController {
   }
 
   override requestCompleted(_error: unknown, request: FastifyRequest, reply: FastifyReply): void {
-    const { method, routeOptions } = request;
     const status = reply.statusCode;
-    const level = status === 200 && routinePaths.has(routeOptions.url) ? 'debug' : 'info';
+    const isRoutine = status === 200 && routinePaths.some((path) => request.url.startsWith(path));
+    if (isRoutine && request.log.level !== 'debug') return;
+    const { method, routeOptions } = request;
     const ms = Math.round(reply.elapsedTime);
-    request.log[level]({ method, route: routeOptions.url, status, ms }, 'request');
+    request.log.info({ method, route: routeOptions.url, status, ms }, 'request');
   }
 }
