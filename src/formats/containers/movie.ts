@@ -48,7 +48,7 @@ export interface KeyedValue {
 export async function readKeyedMetadata(
   reader: Reader,
   meta: Box,
-): Promise<{ handler: Box | undefined; values: KeyedValue[]; hasVersion: boolean }> {
+): Promise<{ handler: Box | undefined; values: KeyedValue[] }> {
   const hasVersion = await reader.hasAt(meta.body.offset, '\0\0\0\0');
   const children = await childrenOf(reader, meta, hasVersion ? 4 : 0);
   const keys = await childrenOf(reader, findBox(children, 'keys'), 8);
@@ -57,5 +57,5 @@ export async function readKeyedMetadata(
     const keyBox = keys[(await reader.uint(valueBox.offset + 4, 4)) - 1];
     if (keyBox) values.push({ key: await reader.text(keyBox.body, 256), keyBox, valueBox });
   }
-  return { handler: findBox(children, 'hdlr'), values, hasVersion };
+  return { handler: findBox(children, 'hdlr'), values };
 }

@@ -8,7 +8,6 @@ export const ELEMENT = {
   info: 0x1549a966,
   timestampScale: 0x2ad7b1,
   duration: 0x4489,
-  title: 0x7ba9,
   tracks: 0x1654ae6b,
   trackEntry: 0xae,
   trackType: 0x83,

@@ -1,44 +1,49 @@
-import { after, fail } from '../bytes';
-import { childrenOf, findBox, needBox } from '../containers/boxes';
+import { between, endOf, fail } from '../bytes';
+import { childrenOf, findBox } from '../containers/boxes';
 import { exifOfItem, readHeif, soleExtent, type HeifItem } from '../containers/heif';
-import type { Reader } from '../reader';
-import { freeAllBut } from './boxEdits';
-import { cleanBoxFile } from './boxFile';
+import { findMotionClip } from '../motionClip';
 import type { Edits } from './edits';
 import { cleanExif } from './exif';
+import { cleanMovieBox, freeBoxesBut } from './movie';
+import { keepClip, keepSamsungTrailer } from './trailer';
 import { cleanXmp } from './xmp';
 
-const META_BOXES = ['hdlr', 'dinf', 'pitm', 'iloc', 'iinf', 'iref', 'iprp', 'idat', 'grpl'];
-const PICTURE_ITEMS = ['hvc1', 'av01', 'avc1', 'grid', 'iden', 'iovl', 'tmap'];
-const OTHER_DATA_ITEMS = ['mime', 'uri '];
-/** The settings of an iPhone's Photographic Style. */
-const APPLE_STYLES = ':photo:metadata:styles\0';
+const IN_FILE = ['ftyp', 'meta', 'mdat', 'moov', 'mpvd', 'sefd'];
+const IN_META = ['hdlr', 'dinf', 'pitm', 'iinf', 'iref', 'iprp', 'idat', 'iloc', 'grpl'];
+const PICTURES = ['hvc1', 'av01', 'avc1', 'vvc1', 'grid', 'iden', 'iovl', 'tmap'];
+const APPLE_STYLES = 'tag:apple.com,2023:photo:metadata:styles';
 
-const isPlainXmp = ({ type, description }: HeifItem) =>
-  type === 'mime' && /\0application\/rdf\+xml\0*$/.test(description);
-
-export async function cleanHeif(reader: Reader, edits: Edits): Promise<void> {
-  const { boxes, items } = await readHeif(reader);
-  if (boxes.filter(({ type }) => type === 'meta').length > 1) fail('damaged');
-  const meta = await childrenOf(reader, needBox(boxes, 'meta'), 4);
-  freeAllBut(META_BOXES, meta, edits);
-
-  const kept: HeifItem[] = [];
-  for (const item of items) {
-    if (item.type === 'Exif') await cleanExif(reader, await exifOfItem(reader, item), edits);
-    else if (isPlainXmp(item)) await cleanXmp(reader, soleExtent(item), edits);
-    else if (OTHER_DATA_ITEMS.includes(item.type)) {
-      if (!item.description.includes(APPLE_STYLES)) continue;
-    } else if (!PICTURE_ITEMS.includes(item.type)) fail('unsupported');
-    kept.push(item);
+async function cleanItem(edits: Edits, item: HeifItem): Promise<void> {
+  if (item.type === 'Exif') {
+    const exif = await exifOfItem(edits.reader, item);
+    edits.write(exif.offset, await cleanExif(edits, exif));
+  } else if (item.description.includes('application/rdf+xml')) {
+    const xmp = soleExtent(item);
+    edits.write(xmp.offset, await cleanXmp(edits, xmp));
+  } else if (!PICTURES.includes(item.type) && !item.description.includes(APPLE_STYLES)) {
+    item.extents.forEach((extent) => edits.erase(extent));
   }
-  // A caption is four strings after a version, and zeros make them empty.
-  for (const { type, body } of new Set(items.flatMap(({ properties }) => properties))) {
-    if (type === 'udes') edits.wipe(after(body, 4));
-  }
+}
 
-  const extents = kept.flatMap((item) => item.extents);
-  const inlineData = findBox(meta, 'idat');
-  if (inlineData) edits.wipeExcept(inlineData.body, extents);
-  await cleanBoxFile(reader, reader.whole, edits, extents);
+export async function cleanHeif(edits: Edits): Promise<void> {
+  const { reader } = edits;
+  const { boxes, items, primary } = await readHeif(reader);
+  if (!PICTURES.includes(primary.type)) fail('unsupported');
+  for (const item of items) await cleanItem(edits, item);
+  freeBoxesBut(edits, boxes, IN_FILE);
+  freeBoxesBut(edits, await childrenOf(reader, findBox(boxes, 'meta'), 4), IN_META);
+
+  const animation = findBox(boxes, 'moov');
+  if (animation) await cleanMovieBox(edits, animation, 0);
+  const clip = await findMotionClip(reader, { boxBody: findBox(boxes, 'mpvd')?.body });
+  const kept = [
+    ...items.flatMap(({ extents }) => extents),
+    ...(await keepClip(edits, clip)),
+    ...(await keepSamsungTrailer(edits, reader.whole, clip)),
+  ];
+  // An animation's frames lie in `mdat` without being items.
+  const holders = animation ? ['mpvd', 'sefd'] : ['mpvd', 'sefd', 'mdat'];
+  for (const { type, body } of boxes) if (holders.includes(type)) edits.eraseAround(body, kept);
+  const last = boxes.at(-1);
+  if (last) edits.eraseAround(between(endOf(last.body), reader.size), kept);
 }

@@ -1,42 +1,42 @@
+import { fail } from '../bytes';
 import { Reader, orNull } from '../reader';
 import { sniff, type Container } from '../sniff';
 import type { ByteSource, Patch } from '../types';
-import { cleanBoxFile } from './boxFile';
+import { cleanGif, cleanPng, cleanWebp } from './bitmaps';
 import { Edits } from './edits';
-import { cleanTiffFile } from './exif';
 import { cleanHeif } from './heif';
-import { cleanJpeg, wipeJpegThumbnail } from './jpeg';
-import { cleanBmp, cleanGif, cleanWebm, cleanWebp } from './others';
-import { cleanPng } from './png';
+import { cleanJpeg } from './jpeg';
+import { cleanMovie } from './movie';
+import { cleanWebm } from './webm';
 
-const CLEANERS: Record<Container, (reader: Reader, edits: Edits) => Promise<void>> = {
+const CLEANERS: Record<Container, (edits: Edits) => unknown> = {
   jpeg: cleanJpeg,
-  png: cleanPng,
-  gif: cleanGif,
-  webp: cleanWebp,
-  bmp: cleanBmp,
-  tiff: cleanTiffFile,
   heif: cleanHeif,
-  movie: (reader, edits) => cleanBoxFile(reader, reader.whole, edits),
+  png: cleanPng,
+  webp: cleanWebp,
+  gif: cleanGif,
   webm: cleanWebm,
+  movie: (edits) => cleanMovie(edits, edits.reader.whole),
+  // It has nowhere to keep one.
+  bmp: () => null,
+  // A raw file needs its maker's private data to develop, and that may hold anything.
+  tiff: () => fail('unsupported'),
 };
 
-async function collect(reader: Reader, keepsLocation: boolean): Promise<Patch[]> {
-  const edits = new Edits(reader.whole);
-  const container = await sniff(reader);
-  if (!keepsLocation) await CLEANERS[container](reader, edits);
-  else if (container === 'jpeg') await wipeJpegThumbnail(reader, edits);
+async function plan(edits: Edits): Promise<Patch[]> {
+  await CLEANERS[await sniff(edits.reader)](edits);
   return edits.finish();
 }
 
 /**
- * The overwrites that take the location and the previews out of a copy of the file. They are in
- * file order, never overlap and keep its length. Null where the result cannot be vouched for.
- * With `keepsLocation` only a JPEG's EXIF thumbnail goes.
+ * The overwrites, in file order, that take the location and embedded previews out of a file without
+ * touching its picture. Each cleaner keeps what it knows to be harmless and erases the rest.
+ * Null means that the file cannot be vouched for; it is never null when the location is to stay.
  */
-export function findLocationPatches(
+export async function findLocationPatches(
   source: ByteSource,
-  { keepsLocation = false }: { keepsLocation?: boolean } = {},
+  { keepsLocation }: { keepsLocation: boolean },
 ): Promise<Patch[] | null> {
-  return orNull(collect(new Reader(source), keepsLocation));
+  const patches = await orNull(plan(new Edits(new Reader(source), keepsLocation)));
+  return patches ?? (keepsLocation ? [] : null);
 }

@@ -1,126 +1,95 @@
-import { concat, endOf, fail, fromLatin1, uintBytes } from '../bytes';
-import { childrenOf, findBox, needBox, spanOf, type Box } from '../containers/boxes';
-import { readKeyedMetadata, readTracks, type Track } from '../containers/movie';
+import { fail, fromLatin1 } from '../bytes';
+import {
+  childrenOf,
+  findBox,
+  needBox,
+  openFullBox,
+  scanBoxes,
+  type Box,
+} from '../containers/boxes';
+import { readTracks, type Track } from '../containers/movie';
 import type { Reader } from '../reader';
 import type { ByteRange } from '../types';
-import { freeAllBut, freeBox } from './boxEdits';
 import type { Edits } from './edits';
-import { readChunks } from './samples';
 
-const MOVIE_BOXES = ['mvhd', 'iods', 'mvex', 'trak', 'meta'];
-const TRACK_BOXES = ['tkhd', 'edts', 'tref', 'tapt', 'trgr', 'mdia'];
-const MEDIA_BOXES = ['mdhd', 'hdlr', 'elng', 'minf'];
-const PICTURE_HANDLERS = ['vide', 'pict', 'auxv'];
-const SPHERICAL_VIDEO_UUID = '\xff\xcc\x82\x63\xf8\x55\x4a\x93\x88\x14\x58\x7a\x02\x52\x1f\xdd';
+const IN_FILE = ['ftyp', 'moov', 'mdat', 'moof', 'mfra', 'sidx', 'styp'];
+const IN_MOVIE = ['mvhd', 'trak', 'mvex', 'iods'];
+const IN_TRACK = ['tkhd', 'mdia', 'edts', 'tref', 'tapt'];
+const PICTURE_AND_SOUND = ['vide', 'soun', 'auxv', 'pict', 'tmcd'];
 
-/** Motion JPEG is absent because each of its frames may carry EXIF. */
-const VIDEO_CODECS = /^(avc[13]|hvc1|hev1|dv[ah][1ev]|av01|vp0[89]|mp4v|[sh]263|ap[c4].)$/;
-const KEPT_KEYS =
-  /^com\.(apple\.quicktime\.(make|model|software|creationdate|content\.identifier|live-photo\.[\w.-]+|full-frame-rate-playback-intent|spatial\.[\w.-]+)|android\.(version|manufacturer|model|capture\.fps))$/;
-/** Apple's timed metadata that playback uses: orientation, faces, lighting and Live Photo timing. */
-const KEPT_TIMED_KEYS =
-  /^com\.apple\.quicktime\.(video-orientation|detected-face|live-photo|still-image-time|scene-illuminance|cinematic|smartstyle|segment-identifier)/;
-
-const box = (type: string, ...parts: Uint8Array[]) => {
-  const body = concat(parts);
-  return concat([uintBytes(8 + body.length, 4), fromLatin1(type), body]);
-};
-
-/** Values name their keys by position, so the box is built anew, with a `free` box as filling. */
-async function cleanKeyedMetadata(reader: Reader, meta: Box, edits: Edits): Promise<void> {
-  const { handler, values, hasVersion } = await readKeyedMetadata(reader, meta);
-  const keys: Uint8Array[] = [];
-  const items: Uint8Array[] = [];
-  for (const { keyBox, valueBox } of values.filter(({ key }) => KEPT_KEYS.test(key))) {
-    keys.push(await reader.bytes(spanOf(keyBox)));
-    const value = await reader.bytes(valueBox.body);
-    items.push(concat([uintBytes(8 + value.length, 4), uintBytes(keys.length, 4), value]));
-  }
-  if (!handler || keys.length === 0) return freeBox(meta, edits);
-  const rebuilt = box(
-    'meta',
-    new Uint8Array(hasVersion ? 4 : 0),
-    await reader.bytes(spanOf(handler)),
-    box('keys', uintBytes(keys.length, 8), ...keys),
-    box('ilst', ...items),
-  );
-  const spare = spanOf(meta).length - rebuilt.length;
-  if (spare < 8 && spare !== 0) return freeBox(meta, edits);
-  const filling = spare === 0 ? [] : [box('free', new Uint8Array(spare - 8))];
-  edits.write(meta.offset, concat([rebuilt, ...filling]));
+/** Players skip a `free` box. */
+function freeBox(edits: Edits, { offset, body }: Box): void {
+  edits.write(offset + 4, fromLatin1('free'));
+  edits.erase(body);
 }
 
-async function isKnownTimedMetadata(reader: Reader, format: Box): Promise<boolean> {
-  if (format.type !== 'mebx') return false;
-  const keys = await childrenOf(reader, findBox(await childrenOf(reader, format, 8), 'keys'));
-  for (const key of keys) {
-    const name = findBox(await childrenOf(reader, key), 'keyd');
-    if (!name || !KEPT_TIMED_KEYS.test((await reader.text(name.body, 128)).slice(4))) return false;
-  }
-  return keys.length > 0;
+export function freeBoxesBut(edits: Edits, boxes: readonly Box[], kept: readonly string[]): void {
+  for (const box of boxes) if (!kept.includes(box.type)) freeBox(edits, box);
 }
 
-/** Action cameras, drones and dashcams write their route into data and subtitle tracks. */
-async function isKeptTrack(reader: Reader, { handler }: Track, table: Box[]): Promise<boolean> {
-  if (handler === 'soun' || handler === 'tmcd') return true;
-  const formats = await childrenOf(reader, needBox(table, 'stsd'), 8);
-  if (PICTURE_HANDLERS.includes(handler)) {
-    return formats.every(({ type }) => VIDEO_CODECS.test(type)) || fail('unsupported');
-  }
-  for (const format of formats) if (!(await isKnownTimedMetadata(reader, format))) return false;
-  return formats.length > 0;
+async function sampleTableOf(reader: Reader, { media }: Track): Promise<Box[]> {
+  const information = await childrenOf(reader, needBox(media, 'minf'));
+  return childrenOf(reader, needBox(information, 'stbl'));
 }
 
-async function cleanTrack(reader: Reader, { children, media }: Track, edits: Edits): Promise<void> {
-  freeAllBut(MEDIA_BOXES, media, edits);
-  for (const child of children.filter(({ type }) => !TRACK_BOXES.includes(type))) {
-    if (!(await reader.hasAt(child.offset + 4, `uuid${SPHERICAL_VIDEO_UUID}`))) {
-      freeBox(child, edits);
-    }
-  }
+/** An iPhone's timed metadata names its keys, and playback uses some. Any other kind is opaque. */
+async function isHarmless(reader: Reader, track: Track): Promise<boolean> {
+  if (PICTURE_AND_SOUND.includes(track.handler)) return true;
+  const description = await reader.text(needBox(await sampleTableOf(reader, track), 'stsd').body);
+  return description.startsWith('mebx', 12) && !/location|gps/i.test(description);
 }
 
-/**
- * Cleans a `moov` box and returns the ranges of media data that its remaining tracks play.
- * Null for a fragmented movie, whose samples are listed elsewhere and all stay.
- */
-export async function cleanMovie(
-  reader: Reader,
-  moov: Box,
-  file: ByteRange,
-  edits: Edits,
-): Promise<ByteRange[] | null> {
-  const movie = await childrenOf(reader, moov);
-  // A dashcam's index of positions that it wrote between the samples.
-  if (findBox(movie, 'gps ') || !findBox(movie, 'trak')) fail('unsupported');
-  const isFragmented = !!findBox(movie, 'mvex');
-  freeAllBut(MOVIE_BOXES, movie, edits);
-  for (const meta of movie.filter(({ type }) => type === 'meta')) {
-    await cleanKeyedMetadata(reader, meta, edits);
-  }
+async function chunksOf(reader: Reader, track: Track, base: number): Promise<ByteRange[]> {
+  const table = await sampleTableOf(reader, track);
+  const open = async (type: string) => (await openFullBox(reader, needBox(table, type))).cursor;
+  const offsetSize = findBox(table, 'co64') ? 8 : 4;
+  const offsets = await open(offsetSize === 8 ? 'co64' : 'stco');
+  const runTable = await open('stsc');
+  const runs = runTable.list(runTable.uint(4), 12, () => {
+    const run = { firstChunk: runTable.uint(4), samples: runTable.uint(4) };
+    runTable.skip(4);
+    return run;
+  });
+  const sizes = await open('stsz');
+  const fixedSize = sizes.uint(4);
+  sizes.skip(4);
+  let [chunk, run] = [0, 0];
+  return offsets.list(offsets.uint(4), offsetSize, () => {
+    chunk += 1;
+    if (runs[run + 1]?.firstChunk === chunk) run += 1;
+    const { samples } = runs[run] ?? fail('damaged');
+    const each = fixedSize ? [fixedSize * samples] : sizes.list(samples, 4, () => sizes.uint(4));
+    return { offset: base + offsets.uint(offsetSize), length: each.reduce((a, b) => a + b, 0) };
+  });
+}
 
-  const all: (ByteRange & { isKept: boolean; isOpenEnded: boolean })[] = [];
+/** `base` is where the movie starts in the file, since a motion photo embeds one. */
+export async function cleanMovieBox(edits: Edits, box: Box, base: number): Promise<void> {
+  const { reader } = edits;
+  const movie = await childrenOf(reader, box);
+  // Dashboard cameras index positions that lie loose among the frames.
+  if (findBox(movie, 'gps ')) fail('unsupported');
+  freeBoxesBut(edits, movie, IN_MOVIE);
   for (const track of await readTracks(reader, movie)) {
-    const info = await childrenOf(reader, needBox(track.media, 'minf'));
-    const table = await childrenOf(reader, needBox(info, 'stbl'));
-    const isKept = await isKeptTrack(reader, track, table);
-    if (isKept) await cleanTrack(reader, track, edits);
-    else if (isFragmented) fail('unsupported');
-    else freeBox(track.box, edits);
-
-    const { chunks, hasFixedSampleSize } = await readChunks(reader, table, file.offset);
-    // Camcorders write their position into the H.264 stream, in a message marked MDPM.
-    const firstFrame = track.handler === 'vide' && chunks[0];
-    if (firstFrame && (await reader.text(firstFrame, 1024)).includes('MDPM')) fail('unsupported');
-    // QuickTime's tables understate the size of uncompressed sound, so it runs to the next chunk.
-    const isOpenEnded = track.handler === 'soun' && hasFixedSampleSize;
-    for (const chunk of chunks) all.push({ ...chunk, isKept, isOpenEnded });
+    if (await isHarmless(reader, track)) {
+      freeBoxesBut(edits, track.children, IN_TRACK);
+      continue;
+    }
+    // A fragmented movie lists its samples elsewhere.
+    if (findBox(movie, 'mvex')) fail('unsupported');
+    for (const chunk of await chunksOf(reader, track, base)) edits.erase(chunk);
+    freeBox(edits, track.box);
   }
-  if (isFragmented) return null;
-  return all
-    .sort((a, b) => a.offset - b.offset)
-    .flatMap(({ offset, length, isKept, isOpenEnded }, index) => {
-      const reach = (all[index + 1]?.offset ?? endOf(file)) - offset;
-      return isKept ? [{ offset, length: isOpenEnded ? Math.max(length, reach) : length }] : [];
-    });
+}
+
+export async function cleanMovie(edits: Edits, range: ByteRange): Promise<ByteRange> {
+  if (edits.keepsLocation) return range;
+  const { boxes, rest, cutType } = await scanBoxes(edits.reader, range);
+  if (IN_FILE.includes(cutType ?? '')) fail('truncated');
+  const [movie = fail('damaged'), ...others] = boxes.filter(({ type }) => type === 'moov');
+  if (others.length > 0) fail('unsupported');
+  await cleanMovieBox(edits, movie, range.offset);
+  freeBoxesBut(edits, boxes, IN_FILE);
+  edits.erase(rest);
+  return range;
 }

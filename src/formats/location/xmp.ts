@@ -1,73 +1,56 @@
 import { fromLatin1 } from '../bytes';
-import type { Reader } from '../reader';
 import type { ByteRange } from '../types';
 import type { Edits } from './edits';
 
-const ANY = /^/;
+const STRUCTURE = /^(adobe:ns:meta\/|http:\/\/www\.w3\.org\/1999\/02\/22-rdf-syntax-ns#)$/;
+/** What a viewer needs for gain maps, motion photos and panoramas. */
+const RENDERING =
+  /^http:\/\/ns\.(adobe\.com\/hdr-gain-map|apple\.com\/(HDRGainMap|pixeldatainfo)|google\.com\/photos\/1\.0\/(camera|container|panorama))\//;
+const PLACES = /^http:\/\/(ns\.adobe\.com\/(exif|photoshop)|iptc\.org\/std)\//;
+/** In those namespaces, the properties that hold a maker's own data or a compass bearing. */
+const OPAQUE = /makernote|shot_log|heading/i;
 
-/** What stays, by namespace: XMP's own frame, what viewers need to draw the file, and the credit. */
-const KEPT_NAMES = new Map([
-  ['adobe:ns:meta/', ANY],
-  ['http://www.w3.org/1999/02/22-rdf-syntax-ns#', ANY],
-  ['http://ns.adobe.com/hdr-gain-map/1.0/', ANY],
-  ['http://ns.apple.com/HDRGainMap/1.0/', ANY],
-  ['http://ns.apple.com/pixeldatainfo/1.0/', ANY],
-  ['http://ns.apple.com/depthData/1.0/', ANY],
-  ['http://ns.apple.com/portraitEffectsMatte/1.0/', ANY],
-  ['http://ns.apple.com/semanticSegmentationMatte/1.0/', ANY],
-  ['http://ns.google.com/photos/1.0/container/', ANY],
-  ['http://ns.google.com/photos/1.0/container/item/', ANY],
-  ['http://ns.google.com/photos/1.0/panorama/', ANY],
-  ['http://ns.google.com/photos/1.0/camera/', /^(MotionPhoto|MicroVideo)/],
-  ['http://ns.adobe.com/tiff/1.0/', /^Orientation$/],
-  ['http://ns.adobe.com/xap/1.0/', /^(CreateDate|ModifyDate|CreatorTool|Rating)$/],
-  ['http://purl.org/dc/elements/1.1/', /^(creator|rights)$/],
-]);
-
-const TOKEN =
-  /<!--[^]*?(?:-->|$)|<!\[CDATA\[[^]*?(?:]]>|$)|<(?:[^<>"']|"[^<"]*"|'[^<']*')*>|[^<]+|</g;
-const ATTRIBUTE = /[ \t\r\n]([\w:.-]+)\s*=\s*("[^"]*"|'[^']*')/g;
-const PACKET_MARK = /^<\?xpacket (begin=.{2,8} id=.\w{24}.|end=.[rw].)\s*\?>$/;
-
+const TAG = /<[^<>]*>/g;
+const ATTRIBUTE = /\s([\w.:-]{1,100})\s{0,16}=\s{0,16}("[^"]*"|'[^']*')/g;
 const blank = (text: string) => ' '.repeat(text.length);
 
-/** Turns everything else into spaces. Null where the text is not well-formed XML. */
-function filterXmp(xmp: string): string | null {
+/** The packet with only the properties that rendering needs, and spaces for all else. */
+export async function cleanXmp({ reader, keepsLocation }: Edits, range: ByteRange) {
+  const text = await reader.text(range);
+  const nothing = () => fromLatin1(blank(text));
   const namespaces = new Map<string, string>();
   const isKept = (name: string) => {
-    const [prefix = '', local = ''] = name.split(':');
-    if (prefix === 'xmlns' || prefix === 'xml') return true;
-    return KEPT_NAMES.get(namespaces.get(prefix) ?? '')?.test(local) ?? false;
+    const uri = namespaces.get(name.slice(0, name.indexOf(':'))) ?? '';
+    if (STRUCTURE.test(uri) || (keepsLocation && PLACES.test(uri))) return true;
+    return RENDERING.test(uri) && !OPAQUE.test(name);
   };
-  const open: { name: string; isKept: boolean }[] = [];
-  let filtered = '';
-  for (const token of xmp.match(TOKEN) ?? []) {
-    const parent = open[open.length - 1];
-    const [start = '', slash, name] = /^<(\/?)([\w:.-]+)/.exec(token) ?? [];
-    if (token === '<') return null;
-    if (!name) {
-      const isText = !token.startsWith('<') && parent?.isKept;
-      filtered += isText || PACKET_MARK.test(token) ? token : blank(token);
-    } else if (slash) {
-      if (open.pop()?.name !== name) return null;
-      filtered += parent?.isKept ? token : blank(token);
+  const keepAttribute = (attribute: string, name: string) =>
+    name.startsWith('xmlns:') || isKept(name) ? attribute : blank(attribute);
+
+  let cleaned = '';
+  let depth = 0;
+  let droppedDepth = 0;
+  for (const { 0: tag, index } of text.matchAll(TAG)) {
+    const content = text.slice(cleaned.length, index);
+    cleaned += depth > 0 && droppedDepth === 0 ? content : blank(content);
+    const name = /^<\/?([\w.:-]+)/.exec(tag)?.[1];
+    if (name === undefined) {
+      cleaned += tag.startsWith('<?xpacket') && droppedDepth === 0 ? tag : blank(tag);
+      continue;
+    }
+    // A quote outside an attribute means that the tag was misread, so nothing is trusted.
+    if (/["']/.test(tag.replace(ATTRIBUTE, ''))) return nothing();
+    for (const [, attribute = '', value = ''] of tag.matchAll(ATTRIBUTE)) {
+      if (attribute.startsWith('xmlns:')) namespaces.set(attribute.slice(6), value.slice(1, -1));
+    }
+    const step = tag.startsWith('</') ? -1 : tag.endsWith('/>') ? 0 : 1;
+    if (droppedDepth > 0 || !isKept(name)) {
+      droppedDepth = Math.max(0, droppedDepth + step);
+      cleaned += blank(tag);
     } else {
-      const attributes = [...token.matchAll(ATTRIBUTE)];
-      if (!/^\s*\/?>$/.test(token.slice(start.length).replace(ATTRIBUTE, ''))) return null;
-      for (const [, key = '', value = ''] of attributes) {
-        if (key.startsWith('xmlns:')) namespaces.set(key.slice(6), value.slice(1, -1));
-      }
-      const element = { name, isKept: (parent?.isKept ?? true) && isKept(name) };
-      if (!token.endsWith('/>')) open.push(element);
-      filtered += element.isKept
-        ? token.replace(ATTRIBUTE, (text, key: string) => (isKept(key) ? text : blank(text)))
-        : blank(token);
+      depth += step;
+      cleaned += tag.replace(ATTRIBUTE, keepAttribute);
     }
   }
-  return open.length === 0 ? filtered : null;
-}
-
-export async function cleanXmp(reader: Reader, range: ByteRange, edits: Edits): Promise<void> {
-  const xmp = await reader.text(range);
-  edits.write(range.offset, fromLatin1(filterXmp(xmp) ?? blank(xmp)));
+  return depth === 0 && droppedDepth === 0 ? fromLatin1(cleaned.padEnd(text.length)) : nothing();
 }
