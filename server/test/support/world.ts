@@ -10,7 +10,7 @@ import type { Database } from '../../src/database/schema';
 import { Clock } from './clock';
 import { APP, FakeAppStore } from './fakeAppStore';
 import { FakePlay, PLAY } from './fakePlay';
-import { serve, type Asked, type Fault, type Reply } from './loopback';
+import { eventually, serve, type Asked, type Fault, type Reply } from './loopback';
 import { startServer, type ServerProcess } from './serverProcess';
 import { mintChain } from './signing';
 
@@ -149,6 +149,9 @@ export class World {
 
   /** Resolves to a function that puts the users and purchases back as they are now. */
   async backUp() {
+    // A follow-up left by an earlier test would write while the tables are copied or put back.
+    const followUps = this.db.selectFrom('jobs').select('id').where('id', 'like', 'followUp:%');
+    await eventually('the follow-ups finish', async () => !(await followUps.executeTakeFirst()));
     const tables = ['users', 'purchases', 'locators', 'snapshots', 'ownerships'] as const;
     const copies = await Promise.all(
       tables.map((it) => this.db.selectFrom(it).selectAll().execute()),
